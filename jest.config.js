@@ -1,0 +1,21 @@
+module.exports = {
+    testTimeout: 30000,
+    projects: [
+        {
+            displayName: 'core',
+            testEnvironment: 'node',
+            testMatch: [
+                '<rootDir>/test/{grid,sheet,export,storage,utilities,bench,plugins}/**/*.test.js',
+            ],
+            transform: { '\\.m?js$': 'babel-jest' },
+        },
+        {
+            displayName: 'app',
+            preset: 'jest-expo',
+            resolver: 'react-native-worklets/jest/resolver.js',
+            testMatch: ['<rootDir>/test/{acceptance,api,components,state}/**/*.test.js'],
+            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+        },
+    ],
+};
