@@ -1,0 +1,21 @@
+/** Captures a surrogate pair first, so that the second alternative sees unpaired ones only. */
+const NON_CHARACTER_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF\uFFFE\uFFFF]/g;
+
+/** Removes unpaired surrogates, U+FFFE and U+FFFF, which are not characters and break XML. */
+export function removeNonCharacters(text) {
+    return text.replace(NON_CHARACTER_PATTERN, '$1');
+}
+
+/** Returns the longest prefix of whole code points whose total `getSize` is at most `maxSize`. */
+export function truncateText(text, maxSize, getSize) {
+    let prefix = '';
+    let size = 0;
+    for (const character of text) {
+        size += getSize(character);
+        if (size > maxSize) {
+            break;
+        }
+        prefix += character;
+    }
+    return prefix;
+}
