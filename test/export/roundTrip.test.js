@@ -65,6 +65,8 @@ test('exceljs reads any grid back from the XLSX', async () => {
 
 test('exceljs reads the worksheet name back for any title', async () => {
     const property = fc.asyncProperty(title, async (title) => {
+        // exceljs decodes the XML entities of a worksheet name twice.
+        fc.pre(!buildWorksheetName(title).includes('&amp;'));
         const worksheet = await readWorksheet(buildXlsx([['a']], { title, headerRow: true }));
         expect(worksheet.name).toBe(buildWorksheetName(title));
     });
