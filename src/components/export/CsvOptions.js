@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { useThemedStyles } from '../../styles/theme.js';
+import Button from '../Button.js';
+import Notice from '../Notice.js';
+import ChoiceField from './ChoiceField.js';
+import { DELIMITER_OPTIONS } from './exportOptions.js';
+import { formatExamples } from './formatExamples.js';
+
+/** The delimiter, and a warning when Excel would change `alteredValues` on opening the CSV. */
+export default function CsvOptions({ delimiter, alteredValues, onDelimiterChange, onUseXlsx }) {
+    const styles = useThemedStyles(createStyles);
+    return (
+        <>
+            {alteredValues.length > 0 && (
+                <Notice
+                    title={`Excel would change ${formatExamples(alteredValues)}`}
+                    message="XLSX keeps every value as you see it."
+                >
+                    <Button
+                        label="Use XLSX"
+                        variant="secondary"
+                        isCompact
+                        onPress={onUseXlsx}
+                        style={styles.noticeButton}
+                    />
+                </Notice>
+            )}
+            <ChoiceField
+                label="Delimiter"
+                options={DELIMITER_OPTIONS}
+                value={delimiter}
+                onChange={onDelimiterChange}
+            />
+        </>
+    );
+}
+
+const createStyles = (colors) =>
+    StyleSheet.create({
+        noticeButton: { backgroundColor: colors.surface },
+    });
