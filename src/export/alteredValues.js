@@ -4,8 +4,9 @@ const ALTERATION_PATTERNS = {
     exponent: /^[+-]?\d+(?:[.,]\d+)?e[+-]?\d+$/i,
     beyondPrecision: /^[+-]?(?:0[.,]0*)?[1-9](?:[.,]?\d){15,}$/,
     phoneNumber: /^\+\d{7,}$/,
-    dayAndMonth: /^\d{1,2}[-/]\d{1,2}$/,
-    monthAndDay: /^(?:jan|feb|mar|march|apr|may|jun|jul|aug|sept?|oct|nov|dec)-?\d{1,2}$/i,
+    monthFirst: /^(?:0?[1-9]|1[0-2])[-/]\d{1,2}$/,
+    monthLast: /^(?:[12]?[1-9]|[1-3]0|31|(?:19|20)\d\d)[-/](?:0?[1-9]|1[0-2])$/,
+    monthName: /^(?:jan|feb|mar|march|apr|may|jun|jul|aug|sept?|oct|nov|dec)-?\d{1,2}$/i,
 };
 const ALTERED_VALUE_PATTERN = new RegExp(
     Object.values(ALTERATION_PATTERNS)

@@ -33,26 +33,36 @@ function exceedsPrecision(text) {
     );
 }
 
+/** Applies `ambiguousReading` ('text', 'thousands' or 'decimals') to a value such as "1,234". */
+function resolveAmbiguity(candidates, separator, ambiguousReading) {
+    const number = selectNumber(candidates, separator);
+    if (!number?.isAmbiguous || ambiguousReading === 'text') {
+        return number;
+    }
+    const { withPoint, withComma } = candidates;
+    return withPoint.isGrouped === (ambiguousReading === 'thousands') ? withPoint : withComma;
+}
+
 /** Returns, per text, the parsed quantity, or null for a code, a bound or any other text. */
-function parseColumn(texts) {
+function parseColumn(texts, ambiguousReading) {
     const candidatesList = texts.map(parseNumberCandidates);
     const separator = findUnanimousSeparator(candidatesList);
     const isCode = createCodeMatcher(texts);
     return texts.map((text, row) => {
-        const number = selectNumber(candidatesList[row], separator);
+        const number = resolveAmbiguity(candidatesList[row], separator, ambiguousReading);
         const isQuantity = number && !number.comparator && !number.hasLeadingZero;
         return isQuantity && !isCode(text) && !exceedsPrecision(text) ? number : null;
     });
 }
 
 /** Returns the parseColumn results indexed by [col][row]. A header cell is a label: null. */
-function parseColumns(rows, headerRow) {
+function parseColumns(rows, { headerRow, ambiguousReading = 'text' }) {
     const colCount = Math.max(0, ...rows.map((texts) => texts.length));
-    return Array.from({ length: colCount }, (_, col) =>
-        parseColumn(
-            rows.map((texts, row) => (headerRow && row === 0 ? '' : (texts[col] ?? '').trim())),
-        ),
-    );
+    const bodyRows = headerRow ? [[], ...rows.slice(1)] : rows;
+    return Array.from({ length: colCount }, (_, col) => {
+        const texts = bodyRows.map((rowTexts) => rowTexts[col]?.trim() ?? '');
+        return parseColumn(texts, ambiguousReading);
+    });
 }
 
 function quoteLiteral(text) {
@@ -82,8 +92,8 @@ function getStoredValue({ value, isPercent }) {
 }
 
 /** Returns a grid shaped like `rows`: { value, format } for a number, null for text. */
-export function findNumberCells(rows, { headerRow }) {
-    const columns = parseColumns(rows, headerRow);
+export function findNumberCells(rows, { headerRow, ambiguousReading }) {
+    const columns = parseColumns(rows, { headerRow, ambiguousReading });
     return rows.map((texts, row) =>
         texts.map((text, col) => {
             const number = columns[col][row];
@@ -94,8 +104,8 @@ export function findNumberCells(rows, { headerRow }) {
     );
 }
 
-/** Lists, in reading order, the texts such as "1,234" that stay text for having two readings. */
+/** Lists, in reading order, the texts such as "1,234" whose column allows two readings. */
 export function findAmbiguousNumbers(rows, { headerRow }) {
-    const columns = parseColumns(rows, headerRow);
+    const columns = parseColumns(rows, { headerRow });
     return rows.flatMap((texts, row) => texts.filter((_, col) => columns[col][row]?.isAmbiguous));
 }

@@ -62,12 +62,19 @@ function getRange(rows) {
 
 /**
  * Encodes `rows` (string[][]) as a workbook of one worksheet named after `title`. Every cell is
- * text unless `storeNumbers` is set. `headerRow` puts a filter on the first row.
+ * text unless `storeNumbers` is set; `ambiguousReading` ('text', 'thousands' or 'decimals') then
+ * decides values such as "1,234". `headerRow` puts a filter on the first row.
  */
-export function buildXlsx(rows, { title, headerRow = false, storeNumbers = false }) {
+export function buildXlsx(
+    rows,
+    { title, headerRow = false, storeNumbers = false, ambiguousReading },
+) {
     const worksheetName = buildWorksheetName(title);
     const range = getRange(rows);
-    const worksheet = createCells(rows, storeNumbers ? findNumberCells(rows, { headerRow }) : null);
+    const numberCells = storeNumbers
+        ? findNumberCells(rows, { headerRow, ambiguousReading })
+        : null;
+    const worksheet = createCells(rows, numberCells);
     worksheet['!ref'] = range;
     worksheet['!cols'] = fitColumnWidths(rows, { headerRow }).map((width) => ({ wch: width }));
 

@@ -25,7 +25,7 @@ export default function ExportSheet({ sheet, table, flaggedCount, onReview, onCl
         title,
         onSaveError: () => showToast('Couldn’t remember this choice. It applies to this export.'),
     });
-    const { format, delimiter, storeNumbers, name } = options;
+    const { format, storeNumbers, name } = options;
 
     const rows = useMemo(() => getTextRows(table), [table]);
     const alteredValues = useMemo(
@@ -77,16 +77,15 @@ export default function ExportSheet({ sheet, table, flaggedCount, onReview, onCl
             />
             {format === 'csv' ? (
                 <CsvOptions
-                    delimiter={delimiter}
+                    options={options}
                     alteredValues={alteredValues}
-                    onDelimiterChange={(value) => updateOptions({ delimiter: value })}
-                    onUseXlsx={() => updateOptions({ format: 'xlsx' })}
+                    onChange={updateOptions}
                 />
             ) : (
                 <XlsxOptions
-                    storeNumbers={storeNumbers}
+                    options={options}
                     ambiguousNumbers={ambiguousNumbers}
-                    onStoreNumbersChange={(value) => updateOptions({ storeNumbers: value })}
+                    onChange={updateOptions}
                 />
             )}
             <TextField

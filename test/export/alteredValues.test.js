@@ -10,6 +10,7 @@ test.each([
     ['a phone number', '+447700900123'],
     ['a fraction read as a date', '3/4'],
     ['a range read as a date', '1-2'],
+    ['a school year read as a date', '2003-04'],
     ['a code read as a date', 'SEPT2'],
 ])('reports %s: %j', (_, text) => {
     expect(findAlteredValues([[text]])).toEqual([text]);
@@ -27,6 +28,7 @@ test.each([
     'E3',
     'March',
     '10:30',
+    '20-29',
 ])('does not report %j', (text) => {
     expect(findAlteredValues([[text]])).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import { findAmbiguousNumbers, findNumberCells } from '../../src/export/numberCells.js';
 
-function convertColumn(texts, { headerRow = false } = {}) {
+function convertColumn(texts, options = { headerRow: false }) {
     const rows = texts.map((text) => [text]);
-    return findNumberCells(rows, { headerRow }).map(([number], row) => number?.value ?? texts[row]);
+    return findNumberCells(rows, options).map(([number], row) => number?.value ?? texts[row]);
 }
 
 describe('a number keeps its displayed form', () => {
@@ -51,6 +51,19 @@ test('reads 1,234 as a fraction in a column with decimal commas', () => {
 
 test('converts only the unambiguous cells of a column with both separators', () => {
     expect(convertColumn(['1,234', '3.40', '5.10', '2,50'])).toEqual(['1,234', 3.4, 5.1, 2.5]);
+});
+
+test.each([
+    ['thousands', [1234, -5678]],
+    ['decimals', [1.234, -5.678]],
+])('reads ambiguous values as %s on request', (ambiguousReading, expectedValues) => {
+    expect(convertColumn(['1,234', '-5.678'], { ambiguousReading })).toEqual(expectedValues);
+});
+
+test('ambiguousReading does not override the separator that a column shows', () => {
+    expect(convertColumn(['1,234', '3,40'], { ambiguousReading: 'thousands' })).toEqual([
+        1.234, 3.4,
+    ]);
 });
 
 test('decides the separator of each column separately', () => {

@@ -7,7 +7,7 @@ import { DELIMITER_OPTIONS } from './exportOptions.js';
 import { formatExamples } from './formatExamples.js';
 
 /** The delimiter, and a warning when Excel would change `alteredValues` on opening the CSV. */
-export default function CsvOptions({ delimiter, alteredValues, onDelimiterChange, onUseXlsx }) {
+export default function CsvOptions({ options, alteredValues, onChange }) {
     const styles = useThemedStyles(createStyles);
     return (
         <>
@@ -20,7 +20,7 @@ export default function CsvOptions({ delimiter, alteredValues, onDelimiterChange
                         label="Use XLSX"
                         variant="secondary"
                         isCompact
-                        onPress={onUseXlsx}
+                        onPress={() => onChange({ format: 'xlsx' })}
                         style={styles.noticeButton}
                     />
                 </Notice>
@@ -28,8 +28,8 @@ export default function CsvOptions({ delimiter, alteredValues, onDelimiterChange
             <ChoiceField
                 label="Delimiter"
                 options={DELIMITER_OPTIONS}
-                value={delimiter}
-                onChange={onDelimiterChange}
+                value={options.delimiter}
+                onChange={(delimiter) => onChange({ delimiter })}
             />
         </>
     );

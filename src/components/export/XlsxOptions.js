@@ -1,26 +1,40 @@
 import { StyleSheet } from 'react-native';
-import Notice from '../Notice.js';
 import SwitchRow from '../SwitchRow.js';
+import ChoiceField from './ChoiceField.js';
 import { formatExamples } from './formatExamples.js';
 
 /** The height of the delimiter field, so that changing the format does not move the sheet. */
 const SWITCH_ROW_HEIGHT = 76;
 
-/** The number switch, and a notice when `ambiguousNumbers` would be missing from a sum. */
-export default function XlsxOptions({ storeNumbers, ambiguousNumbers, onStoreNumbersChange }) {
+const READING_OPTIONS = [
+    { value: 'text', label: 'Text' },
+    { value: 'thousands', label: 'Thousands' },
+    { value: 'decimals', label: 'Decimals' },
+];
+const READING_HINTS = {
+    text: 'Text is left out when you add up.',
+    thousands: 'The comma or point marks thousands.',
+    decimals: 'The comma or point marks decimals.',
+};
+
+/** The number switch, and the choice of reading for `ambiguousNumbers` such as "1,234". */
+export default function XlsxOptions({ options, ambiguousNumbers, onChange }) {
     return (
         <>
             <SwitchRow
                 label="Store numbers as numbers"
                 description="Lets you add them up. Codes such as 00742 stay as text."
-                value={storeNumbers}
-                onChange={onStoreNumbersChange}
+                value={options.storeNumbers}
+                onChange={(storeNumbers) => onChange({ storeNumbers })}
                 style={styles.switchRow}
             />
             {ambiguousNumbers.length > 0 && (
-                <Notice
-                    title={`${formatExamples(ambiguousNumbers)} will stay as text`}
-                    message="The separator could mean thousands or decimals, so a sum leaves such values out."
+                <ChoiceField
+                    label={`Store ${formatExamples(ambiguousNumbers)} as`}
+                    hint={READING_HINTS[options.ambiguousReading]}
+                    options={READING_OPTIONS}
+                    value={options.ambiguousReading}
+                    onChange={(ambiguousReading) => onChange({ ambiguousReading })}
                 />
             )}
         </>

@@ -11,6 +11,7 @@ export function useExportOptions({ title, onSaveError }) {
         format: settings.exportFormat,
         delimiter: settings.delimiter,
         storeNumbers: settings.storeNumbers,
+        ambiguousReading: 'text',
         name: title,
     });
 
