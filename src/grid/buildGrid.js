@@ -1,37 +1,40 @@
-const EMPTY_POSITION = { text: '', confidence: null, bbox: null };
+import { addUnreadMarks } from './cells/addUnreadMarks.js';
+import { applyLimits } from './cells/applyLimits.js';
+import { createCells } from './cells/createCells.js';
+import { hasHeaderRow } from './cells/hasHeaderRow.js';
+import { assignColumns } from './columns/assignColumns.js';
+import { findColumns } from './columns/findColumns.js';
+import { findPhrases } from './columns/findPhrases.js';
+import { deskewPage } from './deskew/deskewPage.js';
+import { QUARTER_TURN } from './geometry.js';
+import { assignRows } from './rows/assignRows.js';
+import { joinWrappedLines } from './rows/joinWrappedLines.js';
+import { groupTextRows } from './text/groupTextRows.js';
 
-const getCentreY = ({ bbox }) => bbox.y + bbox.h / 2;
+function createGrid(cells, textAngle) {
+    return {
+        ...applyLimits(cells),
+        headerRow: hasHeaderRow(cells),
+        isSingleColumn: cells[0]?.length === 1,
+        quarterTurnCount: (8 - Math.round(textAngle / QUARTER_TURN)) % 4,
+    };
+}
 
 /** Arranges recognised lines in rows and columns. */
-export function buildGrid({ lines }) {
-    const textLines = lines.filter((line) => line.text.trim());
-    const heights = textLines.map((line) => line.bbox.h).sort((a, b) => a - b);
-    const textHeight = heights[heights.length >> 1];
-    const columns = [];
-    for (const { bbox } of [...textLines].sort((a, b) => a.bbox.x - b.bbox.x)) {
-        const column = columns[columns.length - 1];
-        if (column && bbox.x <= column.right)
-            column.right = Math.max(column.right, bbox.x + bbox.w);
-        else columns.push({ right: bbox.x + bbox.w });
-    }
-    const rows = [];
-    let rowCentre = -Infinity;
-    for (const line of [...textLines].sort((a, b) => getCentreY(a) - getCentreY(b))) {
-        if (getCentreY(line) - rowCentre >= textHeight / 2)
-            rows.push(columns.map(() => EMPTY_POSITION));
-        rowCentre = getCentreY(line);
-        const row = rows[rows.length - 1];
-        const col = columns.findIndex((column) => line.bbox.x <= column.right);
-        const text = `${row[col].text} ${line.text}`.trim();
-        row[col] = { text, confidence: line.confidence, bbox: line.bbox };
-    }
-    return {
-        rows,
-        headerRow: rows.length > 1 && columns.length > 1,
-        isSingleColumn: columns.length === 1,
-        droppedRowCount: 0,
-        droppedColCount: 0,
-        truncatedCellCount: 0,
-        quarterTurnCount: 0,
-    };
+export function buildGrid({ lines, imageSize, cropCorners = null, greyImage = null }) {
+    const page = deskewPage({ lines, imageSize, cropCorners, greyImage });
+    if (!page) return createGrid([], 0);
+
+    const phraseRows = findPhrases(groupTextRows(page.wordsByLine), page.verticalRulings);
+    const columns = findColumns(phraseRows);
+    const textRows = assignColumns(phraseRows, columns);
+
+    const { blocks, table } = joinWrappedLines(textRows, columns, page.horizontalRulings);
+    const rows = assignRows(blocks, table, page.horizontalRulings);
+
+    const textCells = createCells(rows, columns, imageSize);
+    const cells = greyImage
+        ? addUnreadMarks(textCells, { rows, columns, page, greyImage, imageSize })
+        : textCells;
+    return createGrid(cells, page.textAngle);
 }

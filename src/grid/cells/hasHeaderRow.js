@@ -1,0 +1,20 @@
+import { getShare } from '../statistics.js';
+import { isValue } from '../text/textPatterns.js';
+
+const YEAR = /^(?:19|20)\d\d$/;
+const MIN_LABEL_SHARE = 0.75;
+const MIN_FILLED_SHARE = 0.5;
+
+const isLabel = (text) => !isValue(text) || YEAR.test(text);
+
+/** Tests whether the first row names the columns: most of its cells hold labels, not values. */
+export function hasHeaderRow(cells) {
+    if (cells.length < 2) return false;
+    const texts = cells[0].map((cell) => cell.text);
+    // The first column holds labels in data rows too, and a title fills only one cell.
+    const headings = texts.slice(1).filter(Boolean);
+    return (
+        headings.length >= MIN_FILLED_SHARE * (texts.length - 1) &&
+        getShare(headings, isLabel) >= MIN_LABEL_SHARE
+    );
+}

@@ -1,0 +1,35 @@
+import { getOverlap } from '../geometry.js';
+import { getMax, getMean, getMin } from '../statistics.js';
+
+/** Lines whose centres differ by less than this many text heights are in the same text row. */
+const MAX_CENTRE_OFFSET = 0.5;
+
+/**
+ * Groups recognised lines that are level with each other.
+ * @returns {{y: number, words: PlacedWord[]}[]} Top to bottom, with words from left to right.
+ */
+export function groupTextRows(wordsByLine) {
+    const lines = wordsByLine
+        .map((words) => ({
+            words,
+            y: getMean(words, (word) => word.y),
+            left: getMin(words, (word) => word.left),
+        }))
+        .sort((first, second) => first.y - second.y);
+    const groups = [];
+    let group = null;
+    for (const line of lines) {
+        if (!group || line.y - group.y >= MAX_CENTRE_OFFSET) {
+            group = { y: line.y, lines: [] };
+            groups.push(group);
+        }
+        group.lines.push(line);
+        group.y += (line.y - group.y) / group.lines.length;
+    }
+    return groups.map(({ y, lines: groupLines }) => ({
+        y,
+        words: groupLines
+            .sort((first, second) => first.left - second.left)
+            .flatMap((line) => line.words),
+    }));
+}

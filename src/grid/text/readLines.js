@@ -1,0 +1,69 @@
+import { getDistance, getMidpoint, toPixels } from '../geometry.js';
+
+/**
+ * A RecognisedLine or one of its words in image pixels. `bounds` is the axis-aligned box, given by
+ * its centre and size; `box` is the OrientedBox, or null when the recogniser gave no corners.
+ * @typedef {{text: string, confidence: number, bounds: object, box: ?object, words: object[]}} Line
+ */
+
+const MIN_BOX_SIZE_PIXELS = 1;
+
+function readBounds({ x, y, w, h }, { width, height }) {
+    return {
+        x: (x + w / 2) * width,
+        y: (y + h / 2) * height,
+        width: Math.max(MIN_BOX_SIZE_PIXELS, w * width),
+        height: Math.max(MIN_BOX_SIZE_PIXELS, h * height),
+    };
+}
+
+function readOrientedBox(corners, imageSize) {
+    if (corners?.length !== 4) return null;
+    const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((corner) =>
+        toPixels(corner, imageSize),
+    );
+    const start = getMidpoint(topLeft, bottomLeft);
+    const end = getMidpoint(topRight, bottomRight);
+    const width = getDistance(start, end);
+    const height = (getDistance(topLeft, bottomLeft) + getDistance(topRight, bottomRight)) / 2;
+    if (!(Math.min(width, height) >= MIN_BOX_SIZE_PIXELS)) return null;
+    const { x, y } = getMidpoint(start, end);
+    return { x, y, width, height, angle: Math.atan2(end.y - start.y, end.x - start.x) };
+}
+
+/** Returns the words with their offsets in `line.text`; none unless they cover all of it. */
+function readWords(line, imageSize) {
+    const words = [];
+    let end = 0;
+    for (const { text, confidence, bbox } of line.words ?? []) {
+        if (!text.trim()) continue;
+        const offset = line.text.indexOf(text, end);
+        const isNextText = offset >= 0 && !line.text.slice(end, offset).trim();
+        if (!isNextText || !(bbox.w > 0 && bbox.h > 0)) return [];
+        words.push({ text, confidence, offset, bounds: readBounds(bbox, imageSize) });
+        end = offset + text.length;
+    }
+    return line.text.slice(end).trim() ? [] : words;
+}
+
+function compareLines(first, second) {
+    return (
+        first.bounds.y - second.bounds.y ||
+        first.bounds.x - second.bounds.x ||
+        Number(first.text > second.text) - Number(first.text < second.text)
+    );
+}
+
+/** Converts RecognisedLines to Lines, sorted so that the input order has no effect. */
+export function readLines(recognisedLines, imageSize) {
+    return recognisedLines
+        .filter((line) => line.text.trim())
+        .map((line) => ({
+            text: line.text,
+            confidence: line.confidence,
+            bounds: readBounds(line.bbox, imageSize),
+            box: readOrientedBox(line.corners, imageSize),
+            words: readWords(line, imageSize),
+        }))
+        .sort(compareLines);
+}
