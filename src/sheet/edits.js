@@ -1,7 +1,7 @@
 import { getEditRestriction } from './editRestrictions.js';
 import { mergeCells } from './mergeCells.js';
 import { splitColumn } from './splitColumn.js';
-import { EMPTY_CELL, getColCount, isBlankCell } from './table.js';
+import { EMPTY_CELL, getColCount, getColumnCells, isBlankCell } from './table.js';
 
 export { getEditRestriction };
 
@@ -51,7 +51,7 @@ function mergeRows(table, { row }) {
 }
 
 function splitCol(table, { col }) {
-    const cellPairs = splitColumn(table.rows.map((cells) => cells[col]));
+    const cellPairs = splitColumn(getColumnCells(table, col), table.headerRow);
     return mapRows(table, (cells, row) => spliceItems(cells, col, 1, ...cellPairs[row]));
 }
 

@@ -6,7 +6,7 @@ const CURRENCY_CODES =
 const CURRENCY = `(?:(?:US|AU|CA|NZ|HK|R)\\$|[${CURRENCY_SIGNS}]|${CURRENCY_CODES})`;
 const MINUS = '[-\\u2212\\u2013]';
 
-const AFFIXED_NUMBER = /^([^\d]*?)([.,]?\d(?:[\d.,'’\s]*\d)?)([^\d]*)$/;
+const AFFIXED_NUMBER = /^((?:kr\.|Rs\.|[^\d.,]){0,12})([.,]?\d(?:[\d.,'’\s]*\d)?)(\D*)$/;
 const LEADING_AFFIX = new RegExp(
     `^([<>]=?|[≤≥~≈])?\\s*(\\(|\\+|${MINUS})?\\s*(${CURRENCY}\\s*)?(\\(|\\+|${MINUS})?\\s*$`,
 );
@@ -65,7 +65,8 @@ function parseDigits(digitText, decimalSeparator, affixes) {
     if (!match) {
         return null;
     }
-    const integerDigits = match[1].replace(/\D/g, '');
+    const isGrouped = match[2] !== undefined || match[1].includes(',');
+    const integerDigits = isGrouped ? match[1].replace(/\D/g, '') : match[1];
     const fractionDigits = match[3] ?? '';
     const magnitude = Number(`${integerDigits}.${fractionDigits}`);
     return {
@@ -74,7 +75,7 @@ function parseDigits(digitText, decimalSeparator, affixes) {
         prefix: affixes.prefix,
         suffix: affixes.suffix,
         isPercent: affixes.isPercent,
-        isGrouped: integerDigits.length < match[1].length,
+        isGrouped,
         negativeStyle: affixes.negativeStyle,
         comparator: affixes.comparator,
         hasLeadingZero: integerDigits.length > 1 && integerDigits[0] === '0',

@@ -40,6 +40,10 @@ export function getColCount(table) {
     return table.rows[0]?.length ?? 0;
 }
 
+export function getColumnCells(table, col) {
+    return table.rows.map((cells) => cells[col]);
+}
+
 export function hasUnreadMarks(cell) {
     return cell.text === '' && cell.confidence === 0 && !cell.reviewed;
 }

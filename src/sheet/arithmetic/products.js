@@ -1,0 +1,137 @@
+/** Checks quantity × price = amount. */
+
+import {
+    createRepairMismatch,
+    createResultMismatch,
+    EPSILON,
+    findLikeliestRepair,
+    formatCellValue,
+    getUnit,
+} from './misreadings.js';
+
+const REASON = 'productMismatch';
+const MIN_MATCH_SHARE = 2 / 3;
+/** Digits of matching amounts needed before a coincidence such as 2 × 2 = 4 is ruled out. */
+const MIN_EVIDENCE_DIGIT_COUNT = 6;
+/** A pair of columns is rejected once its mismatches outnumber its matches by this many. */
+const MAX_MISMATCH_LEAD = 3;
+
+/** Allows for a rounded amount, and for a price that is shown with fewer decimals than it has. */
+function getTolerance(first, second, amount) {
+    const [quantity, price] =
+        first.decimalCount <= second.decimalCount ? [first, second] : [second, first];
+    const priceError = price.decimalCount > 0 ? getUnit(price.decimalCount) : 0;
+    return (getUnit(amount.decimalCount) + Math.abs(quantity.value) * priceError) / 2 + EPSILON;
+}
+
+function countEvidenceDigits(first, second, amount) {
+    const isTrivial = first.value === 1 || second.value === 1 || amount.value === 0;
+    return isTrivial
+        ? 0
+        : String(Math.round(Math.abs(amount.value) / getUnit(amount.decimalCount))).length;
+}
+
+/** Returns { factors, matchingRows, failingRows } if the product holds in most rows, or null. */
+function testFactors(firstColumn, secondColumn, amountColumn) {
+    const matchingRows = [];
+    const failingRows = [];
+    let evidenceDigitCount = 0;
+    for (let row = 0; row < amountColumn.numbers.length; row++) {
+        const first = firstColumn.numbers[row];
+        const second = secondColumn.numbers[row];
+        const amount = amountColumn.numbers[row];
+        if (!first || !second || !amount) {
+            continue;
+        }
+        if (
+            Math.abs(first.value * second.value - amount.value) <=
+            getTolerance(first, second, amount)
+        ) {
+            matchingRows.push(row);
+            if (evidenceDigitCount < MIN_EVIDENCE_DIGIT_COUNT) {
+                evidenceDigitCount += countEvidenceDigits(first, second, amount);
+            }
+        } else if (failingRows.push(row) - matchingRows.length >= MAX_MISMATCH_LEAD) {
+            return null;
+        }
+    }
+    const isMeant =
+        evidenceDigitCount >= MIN_EVIDENCE_DIGIT_COUNT &&
+        matchingRows.length >= (matchingRows.length + failingRows.length) * MIN_MATCH_SHARE;
+    return isMeant ? { factors: [firstColumn, secondColumn], matchingRows, failingRows } : null;
+}
+
+function findBestFactors(amountColumn, precedingColumns) {
+    let best = null;
+    precedingColumns.forEach((firstColumn, index) => {
+        precedingColumns.slice(index + 1).forEach((secondColumn) => {
+            const relation = testFactors(firstColumn, secondColumn, amountColumn);
+            if (relation && relation.matchingRows.length > (best?.matchingRows.length ?? 0)) {
+                best = relation;
+            }
+        });
+    });
+    return best;
+}
+
+function createTerms([firstColumn, secondColumn], amountColumn, row) {
+    const [first, second, amount] = [firstColumn, secondColumn, amountColumn].map(
+        (column) => column.values[row],
+    );
+    const roundedProduct = Number((first * second).toFixed(amountColumn.format.decimalCount));
+    return [
+        { column: firstColumn, row, impliedValue: amount / second },
+        { column: secondColumn, row, impliedValue: amount / first },
+        { column: amountColumn, row, impliedValue: roundedProduct },
+    ];
+}
+
+function explainFailure(factors, amountColumn, row) {
+    const terms = createTerms(factors, amountColumn, row);
+    const [firstText, secondText] = factors.map((column) => column.tokens[row].text);
+    const productText = formatCellValue(terms[2], terms[2].impliedValue);
+    const amountText = amountColumn.tokens[row].text;
+    const message = `${firstText} × ${secondText} is ${productText}, not ${amountText}`;
+    const repair = findLikeliestRepair(terms.filter((term) => Number.isFinite(term.impliedValue)));
+    return repair
+        ? createRepairMismatch(repair, terms, { reason: REASON, message })
+        : createResultMismatch(terms[2], terms, { reason: REASON, message });
+}
+
+/** Suggests the value of an unread cell, typically a lone digit, from the other two of its row. */
+function findUnreadValues(factors, amountColumn) {
+    const columns = [...factors, amountColumn];
+    return columns.flatMap((column, index) =>
+        column.cells.flatMap((cell, row) => {
+            const isUnread = cell.text === '' && cell.confidence === 0;
+            if (!isUnread || !columns.every((other) => other === column || other.numbers[row])) {
+                return [];
+            }
+            const term = createTerms(factors, amountColumn, row)[index];
+            const roundedValue = Number(term.impliedValue.toFixed(column.format.decimalCount));
+            const message = 'Not read, but the rest of the row gives its value';
+            return Math.abs(roundedValue - term.impliedValue) < EPSILON
+                ? [createRepairMismatch(term, [term], { reason: 'unreadMarks', message })]
+                : [];
+        }),
+    );
+}
+
+/** Returns the mismatches of `amountColumn` if it is the product of two `precedingColumns`. */
+export function findProductMismatches(amountColumn, precedingColumns) {
+    const relation = findBestFactors(amountColumn, precedingColumns);
+    if (!relation) {
+        return [];
+    }
+    const { factors, matchingRows, failingRows } = relation;
+    // A column that is empty wherever the product holds is a discount or a surcharge.
+    const adjustmentColumns = precedingColumns.filter((column) =>
+        matchingRows.every((row) => !column.values[row]),
+    );
+    return [
+        ...failingRows
+            .filter((row) => !adjustmentColumns.some((column) => column.values[row]))
+            .map((row) => explainFailure(factors, amountColumn, row)),
+        ...findUnreadValues(factors, amountColumn),
+    ];
+}

@@ -1,0 +1,86 @@
+/** Faults in numbers whose count of decimals differs from the rest of their column. */
+
+import { formatNumber } from '../formatNumber.js';
+import { selectNumber } from '../numbers.js';
+import { getMedian } from '../statistics.js';
+
+const MIN_REGULAR_COUNT = 3;
+const MIN_REGULAR_SHARE = 0.75;
+/** With this many regular numbers, a single exception is suspect whatever its size. */
+const MIN_UNANIMOUS_COUNT = 5;
+const SEPARATOR_NAMES = { '.': 'point', ',': 'comma' };
+
+function rewriteNumber(value, number, format) {
+    const { prefix, suffix, isPercent } = number;
+    return formatNumber(value, { ...format, prefix, suffix, isPercent });
+}
+
+/** Finds "34.000" among "9,594" and "48,000". */
+function findSwappedSeparator(token, format) {
+    const swappedNumber = selectNumber(
+        token.candidates,
+        format.decimalSeparator === '.' ? ',' : '.',
+    );
+    const canSwap = format.decimalCount > 0 || format.groupSeparator !== '';
+    if (!canSwap || swappedNumber?.decimalCount !== format.decimalCount) {
+        return null;
+    }
+    return {
+        reason: 'wrongSeparator',
+        message: 'Punctuated differently from the other numbers',
+        suggestion: rewriteNumber(swappedNumber.value, swappedNumber, format),
+    };
+}
+
+/** Finds "1865" among "7.40" and "12.00", but not a round "12" or a "100" that ends percentages. */
+function findLostSeparator(number, format, { median, maximum, isUnanimous }) {
+    const scale = 10 ** format.decimalCount;
+    const magnitude = Math.abs(number.value);
+    const hasEnoughDigits = magnitude >= scale || number.hasLeadingZero;
+    if (number.decimalCount > 0 || scale === 1 || !hasEnoughDigits || number.comparator) {
+        return null;
+    }
+    const isCloserWhenRepaired = magnitude > median * Math.sqrt(scale);
+    const isOutOfRange = magnitude > maximum && isCloserWhenRepaired && magnitude !== 100;
+    const isSuspect = isOutOfRange || number.hasLeadingZero || (isUnanimous && scale > 10);
+    if (!isSuspect) {
+        return null;
+    }
+    return {
+        reason: 'lostSeparator',
+        message: `The decimal ${SEPARATOR_NAMES[format.decimalSeparator]} may be missing`,
+        // A grouped integer such as "1,250" shows that its digits are in the right positions.
+        suggestion: number.isGrouped ? null : rewriteNumber(number.value / scale, number, format),
+    };
+}
+
+/** Returns { row, fault } for each number of a numeric `column` with a misread separator. */
+export function findDecimalFaults({ tokens, numbers, format }) {
+    const irregularRows = [];
+    const magnitudes = [];
+    numbers.forEach((number, row) => {
+        if (number?.decimalCount === format.decimalCount) {
+            magnitudes.push(Math.abs(number.value));
+        } else if (number) {
+            irregularRows.push(row);
+        }
+    });
+    const regularShare = magnitudes.length / (magnitudes.length + irregularRows.length);
+    const hasPattern = magnitudes.length >= MIN_REGULAR_COUNT && regularShare >= MIN_REGULAR_SHARE;
+    if (!hasPattern || irregularRows.length === 0) {
+        return [];
+    }
+    const regularValues = {
+        median: getMedian(magnitudes),
+        maximum: Math.max(...magnitudes),
+        isUnanimous: irregularRows.length === 1 && magnitudes.length >= MIN_UNANIMOUS_COUNT,
+    };
+    return irregularRows
+        .map((row) => ({
+            row,
+            fault:
+                findSwappedSeparator(tokens[row], format) ??
+                findLostSeparator(numbers[row], format, regularValues),
+        }))
+        .filter(({ fault }) => fault);
+}

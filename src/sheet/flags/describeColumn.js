@@ -1,0 +1,121 @@
+import { chooseDecimalSeparator, selectNumber } from '../numbers.js';
+import { findMode } from '../statistics.js';
+import { parseCellText } from './parseCellText.js';
+
+const YEAR = /^(?:19|20)\d\d$/;
+const MAX_HEADING_ROW_COUNT = 4;
+
+const isNumberLike = (token) => token.kind === 'number' || token.repairedText !== null;
+
+/** Parses each cell's text, reusing the tokens of `previousColumn`, where there is one. */
+function parseTexts(cells, previousColumn) {
+    const tokensByText = new Map();
+    const tokens = cells.map(({ text }) => {
+        const token =
+            tokensByText.get(text) ?? previousColumn?.tokensByText.get(text) ?? parseCellText(text);
+        tokensByText.set(text, token);
+        return token;
+    });
+    return { tokens, tokensByText };
+}
+
+/** Returns the row of the first value: titles and header rows, a year among them, come before. */
+function findFirstValueRow(tokens, hasHeader) {
+    const findNumberFrom = (start) =>
+        tokens.findIndex((token, row) => row >= start && isNumberLike(token));
+    const firstRow = findNumberFrom(hasHeader ? 1 : 0);
+    if (firstRow < 0 || firstRow >= MAX_HEADING_ROW_COUNT || !YEAR.test(tokens[firstRow].text)) {
+        return firstRow;
+    }
+    const secondRow = findNumberFrom(firstRow + 1);
+    return secondRow >= 0 && !/^\d{4}$/.test(tokens[secondRow].text) ? secondRow : firstRow;
+}
+
+function isNumericColumn(bodyTokens, numberTokens) {
+    const valueTokens = bodyTokens.filter(({ kind }) => kind === 'number' || kind === 'text');
+    return (
+        numberTokens.length >= valueTokens.length / 3 &&
+        valueTokens.filter(isNumberLike).length > valueTokens.length / 2
+    );
+}
+
+/**
+ * Guesses the decimal separator of a column in which every separator precedes three digits. Next
+ * to plain integers ("950", "1.204") the separator is taken to group thousands.
+ */
+function guessDecimalSeparator(numberTokens) {
+    const marks = numberTokens.map(({ text }) => /\d([.,])\d/.exec(text)?.[1]);
+    const isGroupedByPoint = findMode(marks.filter(Boolean)).value === '.';
+    return isGroupedByPoint && marks.includes(undefined) ? ',' : '.';
+}
+
+/** Returns how the column writes its numbers, in the form that formatNumber takes. */
+function describeFormat(tokens, numbers, decimalSeparator) {
+    const parsedNumbers = numbers.filter(Boolean);
+    const decimalCountMode = findMode(parsedNumbers.map((number) => number.decimalCount));
+    const groupedText = tokens[numbers.findIndex((number) => number?.isGrouped)]?.text;
+    const typicalNumber = parsedNumbers[parsedNumbers.length >> 1];
+    return {
+        decimalSeparator,
+        decimalCount: decimalCountMode.value,
+        groupSeparator: groupedText ? /\d(\D)\d/.exec(groupedText)[1] : '',
+        negativeStyle: parsedNumbers.find((number) => number.negativeStyle)?.negativeStyle ?? null,
+        prefix: typicalNumber.prefix,
+        suffix: typicalNumber.suffix,
+        isPercent: typicalNumber.isPercent,
+    };
+}
+
+/** Returns the cell's term in a sum: null if it has none, NaN if it has one that is unknown. */
+function getValue(cell, token, number) {
+    if (number) {
+        return number.comparator ? NaN : number.value;
+    }
+    const isUnread = cell.text === '' && cell.confidence === 0;
+    return isUnread || isNumberLike(token) || token.shape !== null ? NaN : null;
+}
+
+/**
+ * Returns what the flag rules know of a column. `tokens`, `numbers` and `values` are indexed by row;
+ * the last two, like `format`, are null unless `isNumeric`.
+ */
+export function describeColumn(cells, hasHeader, previousColumn) {
+    const { tokens, tokensByText } = parseTexts(cells, previousColumn);
+    const column = {
+        cells,
+        tokens,
+        tokensByText,
+        isNumeric: false,
+        firstValueRow: hasHeader ? 1 : 0,
+        numbers: null,
+        values: null,
+        format: null,
+    };
+    const firstValueRow = findFirstValueRow(tokens, hasHeader);
+    if (firstValueRow < 0) {
+        return column;
+    }
+    const numberTokens = tokens.slice(firstValueRow).filter((token) => token.kind === 'number');
+    // Words above the first number are headings only near the top; further down they are values.
+    const bodyTokens = tokens.slice(Math.min(firstValueRow, MAX_HEADING_ROW_COUNT));
+    if (!isNumericColumn(bodyTokens, numberTokens)) {
+        return column;
+    }
+    const decimalSeparator =
+        chooseDecimalSeparator(numberTokens.map((token) => token.candidates)) ??
+        guessDecimalSeparator(numberTokens);
+    const numbers = tokens.map((token, row) =>
+        row < firstValueRow ? null : selectNumber(token.candidates, decimalSeparator),
+    );
+    const isHeading = (row) => row < firstValueRow && tokens[row].kind !== 'blank';
+    return {
+        ...column,
+        isNumeric: true,
+        firstValueRow,
+        numbers,
+        values: cells.map((cell, row) =>
+            isHeading(row) ? null : getValue(cell, tokens[row], numbers[row]),
+        ),
+        format: describeFormat(tokens, numbers, decimalSeparator),
+    };
+}

@@ -1,0 +1,87 @@
+/** Faults in words, judged against the other words of their column. */
+
+import { countOccurrences } from '../statistics.js';
+import { areLookalikes, LETTERS } from './lookalikes.js';
+
+const MIN_REPEAT_COUNT = 3;
+const MAX_REPEATED_VALUE_COUNT = 20;
+/** One differing letter in a shorter word is usually meant: "Group A", "Jun" and "Jul". */
+const MIN_WORD_LENGTH = 5;
+const LONG_WORD = new RegExp(`^[${LETTERS}]{${MIN_WORD_LENGTH},}$`);
+const MIN_CAPITALISED_COUNT = 4;
+const MIN_CAPITALISED_SHARE = 0.8;
+const CAPITAL_BY_LOOKALIKE = { l: 'I', 0: 'O' };
+
+function getWordAt(text, index) {
+    const end = text.indexOf(' ', index);
+    return text.slice(text.lastIndexOf(' ', index - 1) + 1, end < 0 ? text.length : end);
+}
+
+/** Tests whether `text` is `repeatedText` with one character misread, lost or added. */
+function isMisspelling(text, repeatedText) {
+    const lengthDifference = text.length - repeatedText.length;
+    if (Math.abs(lengthDifference) > 1) {
+        return false;
+    }
+    let index = 0;
+    while (text[index] === repeatedText[index]) {
+        index++;
+    }
+    const remainder = text.slice(lengthDifference < 0 ? index : index + 1);
+    if (remainder !== repeatedText.slice(lengthDifference > 0 ? index : index + 1)) {
+        return false;
+    }
+    if (lengthDifference === 0 && areLookalikes(text[index], repeatedText[index])) {
+        return true;
+    }
+    // A difference at the very end is a plural or a numbered variant.
+    return remainder !== '' && LONG_WORD.test(getWordAt(repeatedText, index));
+}
+
+function findNearDuplicate(text, repeatedTexts) {
+    const suggestion = repeatedTexts.find((repeatedText) => isMisspelling(text, repeatedText));
+    return suggestion
+        ? { reason: 'nearDuplicate', message: 'Spelt differently in other rows', suggestion }
+        : null;
+}
+
+/** Finds "lowa" among capitalised names. */
+function findMisreadCapital(text) {
+    const capital = CAPITAL_BY_LOOKALIKE[text[0]];
+    if (!capital || !/^.[a-z]{2}/.test(text)) {
+        return null;
+    }
+    return {
+        reason: 'misreadLetter',
+        message: 'The other rows start with a capital letter',
+        suggestion: capital + text.slice(1),
+    };
+}
+
+/** Returns { row, fault } for each text of `column` that is spelt unlike the other rows. */
+export function findSpellingFaults({ tokens, firstValueRow }) {
+    const texts = tokens
+        .filter((token, row) => row >= firstValueRow && token.kind === 'text')
+        .map(({ text }) => text);
+    const counts = countOccurrences(texts);
+    const repeatedTexts = [...counts.keys()]
+        .filter((text) => counts.get(text) >= MIN_REPEAT_COUNT)
+        .slice(0, MAX_REPEATED_VALUE_COUNT);
+    const capitalisedCount = texts.filter((text) => text[0] >= 'A' && text[0] <= 'Z').length;
+    const isCapitalised =
+        capitalisedCount >= Math.max(MIN_CAPITALISED_COUNT, texts.length * MIN_CAPITALISED_SHARE);
+
+    const faults = [];
+    tokens.forEach(({ kind, text }, row) => {
+        if (row < firstValueRow || kind !== 'text') {
+            return;
+        }
+        const fault =
+            (counts.get(text) === 1 && findNearDuplicate(text, repeatedTexts)) ||
+            (isCapitalised && findMisreadCapital(text));
+        if (fault) {
+            faults.push({ row, fault });
+        }
+    });
+    return faults;
+}

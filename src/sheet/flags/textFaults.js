@@ -1,0 +1,57 @@
+/** Faults that show in a text by itself, whatever its column holds. */
+
+const BRACKET = /[()[\]{}]/g;
+const OPENING_BY_CLOSING = { ')': '(', ']': '[', '}': '{' };
+/** "1) Apples" and the footnote mark in "Sales 2)" close a bracket on purpose. */
+const LIST_MARKER = /(^|\s)(?:\d\d?|[a-z]|\*+)\)/g;
+const DIGIT_IN_WORD =
+    /[A-Za-z][a-z][015][a-z]|[A-Za-z][015][a-z]{2}|[a-z]{3}0(?![\d.,])|\b0[a-z]{4}/;
+const LETTER_BY_DIGIT = { 0: 'o', 1: 'l', 5: 's' };
+/** No common word starts with an l and one of these consonants, but many start with an I. */
+const L_FOR_CAPITAL_I = /(^|[\s(])l(?=[cdfgmnprstv][a-z]{2})/;
+const ADDRESS = /@|:\/\/|www\./;
+
+function hasUnbalancedBrackets(text) {
+    const openBrackets = [];
+    const isNested = (text.match(BRACKET) ?? []).every((bracket) =>
+        OPENING_BY_CLOSING[bracket]
+            ? openBrackets.pop() === OPENING_BY_CLOSING[bracket]
+            : openBrackets.push(bracket),
+    );
+    return !isNested || openBrackets.length > 0;
+}
+
+function findBracketFault(text) {
+    if (!hasUnbalancedBrackets(text) || !hasUnbalancedBrackets(text.replace(LIST_MARKER, '$1'))) {
+        return null;
+    }
+    return { reason: 'unbalancedBracket', message: 'A bracket has no partner', suggestion: null };
+}
+
+function findDigitInWord(text) {
+    const match = /[015]/.test(text) && DIGIT_IN_WORD.exec(text);
+    if (!match || ADDRESS.test(text)) {
+        return null;
+    }
+    const [digit] = /\d/.exec(match[0]);
+    return {
+        reason: 'digitInWord',
+        message: `A digit ${digit} inside a word`,
+        suggestion: text.replace(match[0], match[0].replace(digit, LETTER_BY_DIGIT[digit])),
+    };
+}
+
+function findMisreadCapitalI(text) {
+    if (!L_FOR_CAPITAL_I.test(text)) {
+        return null;
+    }
+    return {
+        reason: 'misreadLetter',
+        message: 'A small l where a capital I is likely',
+        suggestion: text.replace(L_FOR_CAPITAL_I, '$1I'),
+    };
+}
+
+export function findTextFault(text) {
+    return findDigitInWord(text) ?? findMisreadCapitalI(text) ?? findBracketFault(text);
+}
