@@ -1,0 +1,108 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_CELL_LENGTH } from '../../sheet/limits.js';
+import { BUTTON_HEIGHT, fonts, radius, spacing, useThemedStyles } from '../../styles/theme.js';
+import Button from '../Button.js';
+import IconButton from '../IconButton.js';
+import TextField from '../TextField.js';
+
+const MAX_FIELD_HEIGHT = 96;
+
+/**
+ * The cell's text field with Clear and Confirm; `children` lie between the field and the buttons.
+ * With `isCompact` the buttons share the field's line. The field takes the focus whenever
+ * `address` changes, and stays mounted meanwhile so that the keyboard stays open.
+ */
+export default function CellForm({
+    address,
+    text,
+    isMultiline,
+    isCompact,
+    onChangeText,
+    onConfirm,
+    children,
+}) {
+    const styles = useThemedStyles(createStyles);
+    const inputRef = useRef(null);
+    useEffect(() => inputRef.current.focus(), [address, isMultiline]);
+
+    const clearText = () => onChangeText('');
+    const confirmText = () => onConfirm();
+    return (
+        <>
+            <View style={styles.line}>
+                <View style={styles.field}>
+                    <TextField
+                        ref={inputRef}
+                        label="Cell text"
+                        isLabelHidden
+                        value={text}
+                        placeholder="Empty cell"
+                        maxLength={MAX_CELL_LENGTH}
+                        multiline={isMultiline}
+                        autoCapitalize="none"
+                        autoComplete="off"
+                        autoCorrect={false}
+                        spellCheck={false}
+                        smartInsertDelete={false}
+                        disableFullscreenUI
+                        enterKeyHint="done"
+                        submitBehavior="submit"
+                        onChangeText={onChangeText}
+                        onSubmitEditing={confirmText}
+                        inputStyle={[styles.input, isMultiline && styles.multilineInput]}
+                    />
+                </View>
+                {isCompact && (
+                    <>
+                        <IconButton
+                            icon="backspace-outline"
+                            label="Clear"
+                            color="primary"
+                            onPress={clearText}
+                            style={styles.clearIcon}
+                        />
+                        <IconButton
+                            icon="check"
+                            label="Confirm"
+                            color="onPrimary"
+                            onPress={confirmText}
+                            style={styles.confirmIcon}
+                        />
+                    </>
+                )}
+            </View>
+            {children}
+            {!isCompact && (
+                <View style={styles.line}>
+                    <Button
+                        label="Clear"
+                        variant="secondary"
+                        onPress={clearText}
+                        style={styles.clearButton}
+                    />
+                    <Button
+                        label="Confirm"
+                        icon="check"
+                        onPress={confirmText}
+                        style={styles.confirmButton}
+                    />
+                </View>
+            )}
+        </>
+    );
+}
+
+const iconButton = { height: BUTTON_HEIGHT - 2, borderRadius: radius.card };
+
+const createStyles = (colors) =>
+    StyleSheet.create({
+        line: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+        field: { flex: 1 },
+        input: { fontFamily: fonts.mono, fontSize: 21 },
+        multilineInput: { maxHeight: MAX_FIELD_HEIGHT, fontSize: 16 },
+        clearButton: { flexGrow: 1 },
+        confirmButton: { flexGrow: 3 },
+        clearIcon: { ...iconButton, backgroundColor: colors.primaryTint },
+        confirmIcon: { ...iconButton, width: 56, backgroundColor: colors.primary },
+    });

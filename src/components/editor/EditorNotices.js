@@ -1,0 +1,46 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing, useThemedStyles } from '../../styles/theme.js';
+import { describeError } from '../../utilities/describeError.js';
+import Notice from '../Notice.js';
+import { useAnnouncement } from '../useAnnouncement.js';
+
+/** Describes a failed save. A full disk gets its own message, since saving retries by itself. */
+function describeSaveError(error) {
+    const { title, message } = describeError(error);
+    const retryMessage =
+        'Your latest edits aren’t saved yet. Free up some space and they will save by themselves.';
+    return { title, message: error.code === 'WRITE_FAILED' ? retryMessage : message };
+}
+
+/** The banners above the grid: a failed save, and the `notices` of the last page that was read. */
+export default function EditorNotices({ saveError, notices, onDismissNotices }) {
+    const styles = useThemedStyles(createStyles);
+    const saveFailure = saveError && describeSaveError(saveError);
+    const noticeText = notices.join(' ');
+    useAnnouncement(saveFailure?.title);
+    useAnnouncement(noticeText);
+
+    if (!saveFailure && !noticeText) return null;
+    return (
+        <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.banners}
+            contentContainerStyle={styles.content}
+        >
+            {saveFailure && <Notice tone="error" {...saveFailure} />}
+            {noticeText !== '' && <Notice message={noticeText} onDismiss={onDismissNotices} />}
+        </ScrollView>
+    );
+}
+
+const createStyles = (colors) =>
+    StyleSheet.create({
+        banners: {
+            flexGrow: 0,
+            maxHeight: '30%',
+            borderBottomWidth: 1,
+            borderBottomColor: colors.border,
+            backgroundColor: colors.surface,
+        },
+        content: { gap: spacing.sm, padding: spacing.sm },
+    });

@@ -1,0 +1,160 @@
+import { memo, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useThemedStyles } from '../../styles/theme.js';
+import GridIndex from './GridIndex.js';
+import { computeGridLayout, getRowTop } from './gridLayout.js';
+import GridRow from './GridRow.js';
+import { useGridScroll } from './useGridScroll.js';
+import { useRowCollapse } from './useRowCollapse.js';
+
+const SCROLL_VIEW_PROPS = {
+    bounces: false,
+    overScrollMode: 'never',
+    keyboardShouldPersistTaps: 'always',
+    scrollEventThrottle: 16,
+};
+
+function listIndices(start, end) {
+    return Array.from({ length: Math.max(0, end - start) }, (_, index) => start + index);
+}
+
+/**
+ * The table, virtualised in both directions. A vertical scroll view holds the row indices and a
+ * horizontal scroll view of cells; the column indices and the pinned header follow the latter on
+ * the UI thread. `coveredHeight` is how much of the grid's bottom lies behind a sheet.
+ */
+function Grid({ columnSizes, rowRemoval, coveredHeight, onIndexPress, ...rowProps }) {
+    const { table, selection } = rowProps;
+    const styles = useThemedStyles(createStyles);
+    const { fontScale, ...windowSize } = useWindowDimensions();
+    const [measuredSize, setMeasuredSize] = useState(null);
+    const { width, height } = measuredSize ?? windowSize;
+
+    const layout = useMemo(
+        () =>
+            computeGridLayout({
+                columnSizes,
+                rowCount: table.rows.length,
+                headerRow: table.headerRow,
+                viewport: { width, height, coveredHeight },
+                fontScale,
+            }),
+        [columnSizes, table, width, height, coveredHeight, fontScale],
+    );
+    const { indexSize, rowHeight, pinnedRowCount } = layout;
+    const {
+        mountedRange,
+        scrollX,
+        verticalRef,
+        horizontalRef,
+        handleVerticalScroll,
+        handleHorizontalScroll,
+    } = useGridScroll(layout, selection);
+    const collapse = useRowCollapse(rowRemoval, rowHeight);
+    const headShift = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
+
+    const bodyRows = listIndices(mountedRange.startRow, mountedRange.endRow);
+    const columns = layout.columns.slice(mountedRange.startCol, mountedRange.endCol);
+
+    function handleLayout({ nativeEvent }) {
+        // A screen that is detached behind another one reports an empty frame.
+        if (nativeEvent.layout.width > 0) setMeasuredSize(nativeEvent.layout);
+    }
+
+    const renderRowIndex = (row, top) => (
+        <GridIndex
+            key={row}
+            row={row}
+            top={top}
+            width={indexSize}
+            height={rowHeight}
+            isActive={selection?.row === row}
+            onPress={onIndexPress}
+        />
+    );
+
+    const renderColumnIndex = (column) => (
+        <GridIndex
+            key={column.col}
+            col={column.col}
+            left={column.left}
+            width={column.width}
+            height={indexSize}
+            isActive={selection?.col === column.col}
+            onPress={onIndexPress}
+        />
+    );
+
+    const renderRow = (row, top) => (
+        <GridRow
+            key={row}
+            row={row}
+            columns={columns}
+            top={top}
+            height={rowHeight}
+            collapse={collapse}
+            {...rowProps}
+        />
+    );
+
+    return (
+        <View testID="grid" onLayout={handleLayout} style={styles.grid}>
+            <View style={[styles.band, { height: indexSize + pinnedRowCount * rowHeight }]}>
+                <View style={{ width: indexSize }}>
+                    <View style={[styles.corner, { height: indexSize }]} />
+                    {pinnedRowCount > 0 && renderRowIndex(0, indexSize)}
+                </View>
+                <View style={styles.headWindow}>
+                    <Animated.View style={[styles.head, { width: layout.contentWidth }, headShift]}>
+                        {columns.map(renderColumnIndex)}
+                        {pinnedRowCount > 0 && renderRow(0, indexSize)}
+                    </Animated.View>
+                </View>
+            </View>
+            <ScrollView
+                ref={verticalRef}
+                testID="grid-vertical-scroll"
+                onScroll={handleVerticalScroll}
+                contentContainerStyle={[
+                    styles.band,
+                    styles.body,
+                    { height: layout.contentHeight + coveredHeight },
+                ]}
+                {...SCROLL_VIEW_PROPS}
+            >
+                <View style={{ width: indexSize }}>
+                    {bodyRows.map((row) => renderRowIndex(row, getRowTop(layout, row)))}
+                </View>
+                <Animated.ScrollView
+                    ref={horizontalRef}
+                    testID="grid-horizontal-scroll"
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    onScroll={handleHorizontalScroll}
+                    contentContainerStyle={{ width: layout.contentWidth }}
+                    {...SCROLL_VIEW_PROPS}
+                >
+                    {bodyRows.map((row) => renderRow(row, getRowTop(layout, row)))}
+                </Animated.ScrollView>
+            </ScrollView>
+        </View>
+    );
+}
+
+export default memo(Grid);
+
+const createStyles = (colors) =>
+    StyleSheet.create({
+        grid: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+        band: { flexDirection: 'row' },
+        corner: {
+            borderRightWidth: 1,
+            borderBottomWidth: 1,
+            borderColor: colors.border,
+            backgroundColor: colors.background,
+        },
+        headWindow: { flex: 1, overflow: 'hidden' },
+        head: { flex: 1 },
+        body: { flexGrow: 1 },
+    });

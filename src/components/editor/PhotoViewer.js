@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+    ANIMATION_DURATION_MS,
+    contentColumn,
+    MAX_BAR_FONT_SCALE,
+    MIN_TOUCH_SIZE,
+    spacing,
+    useThemedStyles,
+} from '../../styles/theme.js';
+import { formatCount } from '../../utilities/formatCount.js';
+import AppText from '../AppText.js';
+import IconButton from '../IconButton.js';
+import { useAnnouncement } from '../useAnnouncement.js';
+import { useBackButton } from '../useBackButton.js';
+import PhotoPage from './PhotoPage.js';
+
+/**
+ * The original photos, over the editor. `pages` is `{ pageIndex, imageUri, flaggedBoxes }[]`, and
+ * `selectedRegion` is `{ pageIndex, box }` or null. It opens on the selected cell's page.
+ */
+export default function PhotoViewer({ pages, selectedRegion, onClose }) {
+    const styles = useThemedStyles(createStyles);
+    const insets = useSafeAreaInsets();
+    const selectedIndex = pages.findIndex((page) => page.pageIndex === selectedRegion?.pageIndex);
+    const [index, setIndex] = useState(Math.max(0, selectedIndex));
+    const { imageUri, flaggedBoxes } = pages[index];
+    const hasSeveralPages = pages.length > 1;
+    const title = hasSeveralPages ? `Page ${index + 1} of ${pages.length}` : 'Original photo';
+    const caption =
+        flaggedBoxes.length > 0
+            ? `${formatCount(flaggedBoxes.length, 'cell')} marked for review`
+            : 'Pinch or double-tap to zoom';
+    useBackButton(onClose);
+    useAnnouncement(title);
+
+    return (
+        <Animated.View
+            entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+            exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
+            onAccessibilityEscape={onClose}
+            style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        >
+            <View style={[styles.bar, styles.topBar]}>
+                <IconButton icon="close" label="Close photo" color="onPhoto" onPress={onClose} />
+                <AppText
+                    role="heading"
+                    variant="heading"
+                    color="onPhoto"
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                    style={styles.barText}
+                >
+                    {title}
+                </AppText>
+            </View>
+            <PhotoPage
+                key={imageUri}
+                imageUri={imageUri}
+                label={title}
+                flaggedBoxes={flaggedBoxes}
+                selectedBox={index === selectedIndex ? selectedRegion.box : null}
+            />
+            <View style={[styles.bar, contentColumn]}>
+                {hasSeveralPages && (
+                    <IconButton
+                        icon="chevron-left"
+                        iconSize={28}
+                        label="Previous page"
+                        color="accent"
+                        disabled={index === 0}
+                        onPress={() => setIndex(index - 1)}
+                    />
+                )}
+                <AppText variant="detail" color="onPhotoMuted" style={styles.barText}>
+                    {caption}
+                </AppText>
+                {hasSeveralPages && (
+                    <IconButton
+                        icon="chevron-right"
+                        iconSize={28}
+                        label="Next page"
+                        color="accent"
+                        disabled={index === pages.length - 1}
+                        onPress={() => setIndex(index + 1)}
+                    />
+                )}
+            </View>
+        </Animated.View>
+    );
+}
+
+const createStyles = (colors) =>
+    StyleSheet.create({
+        viewer: { position: 'absolute', inset: 0, backgroundColor: colors.photoBackground },
+        bar: {
+            minHeight: 56,
+            flexDirection: 'row',
+            alignItems: 'center',
+            paddingHorizontal: spacing.sm,
+        },
+        topBar: { paddingRight: spacing.sm + MIN_TOUCH_SIZE },
+        barText: { flex: 1, textAlign: 'center' },
+    });

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EditorNotices from '../../components/editor/EditorNotices.js';
+import EditorToolbar from '../../components/editor/EditorToolbar.js';
+import Grid from '../../components/editor/Grid.js';
+import ReviewBar from '../../components/editor/ReviewBar.js';
+import { useEditorActions, useEditorState } from '../../state/editor/EditorContext.js';
+import { getFlaggedCount, getTable } from '../../state/editor/editorState.js';
+import ExportSheet from '../ExportSheet.js';
+import CellEditorSheet from './CellEditorSheet.js';
+import SheetHeader from './SheetHeader.js';
+import SheetPhotos from './SheetPhotos.js';
+import { useAddPage } from './useAddPage.js';
+import { useEditMenus } from './useEditMenus.js';
+import { useLeaveGuard } from './useLeaveGuard.js';
+import { useReviewFeedback } from './useReviewFeedback.js';
+
+const HEADER_TOGGLE = { type: 'headerToggle', payload: {} };
+
+/** Returns how much of the screen's bottom lies behind a sheet of `sheetHeight` and the keyboard. */
+function useCoveredHeight(sheetHeight) {
+    const keyboardHeight = useKeyboardState((state) => state.height);
+    const insets = useSafeAreaInsets();
+    // The keyboard covers the sheet's bottom inset.
+    return sheetHeight + Math.max(0, keyboardHeight - insets.bottom);
+}
+
+/** The editor of a loaded sheet. It needs an EditorContext. */
+export default function SheetEditor({ sheet, initialNotices, onBack }) {
+    const actions = useEditorActions();
+    const table = useEditorState(getTable);
+    const analysis = useEditorState((state) => state.analysis);
+    const columnSizes = useEditorState((state) => state.columnSizes);
+    const threshold = useEditorState((state) => state.threshold);
+    const selection = useEditorState((state) => state.selection);
+    const rowRemoval = useEditorState((state) => state.rowRemoval);
+    const saveError = useEditorState((state) => state.saveError);
+    const isSheetOpen = useEditorState((state) => state.mode !== 'grid');
+    const flaggedCount = useEditorState(getFlaggedCount);
+
+    const [notices, setNotices] = useState(initialNotices);
+    const [overlay, setOverlay] = useState(null);
+    const [sheetHeight, setSheetHeight] = useState(0);
+    const coveredHeight = useCoveredHeight(sheetHeight);
+    const menus = useEditMenus();
+    const addPage = useAddPage(sheet.id, setNotices);
+    useLeaveGuard();
+    useReviewFeedback(flaggedCount);
+
+    const closeOverlay = () => setOverlay(null);
+
+    function openExport() {
+        actions.closeCellEditor();
+        setOverlay('export');
+    }
+
+    function startReview() {
+        closeOverlay();
+        actions.openFirstFlaggedCell();
+    }
+
+    return (
+        <>
+            <View aria-hidden={overlay !== null} style={styles.content}>
+                <SheetHeader sheet={sheet} onBack={onBack} onExport={openExport} />
+                <EditorNotices
+                    saveError={saveError}
+                    notices={isSheetOpen ? [] : notices}
+                    onDismissNotices={() => setNotices([])}
+                />
+                <Grid
+                    table={table}
+                    analysis={analysis}
+                    columnSizes={columnSizes}
+                    threshold={threshold}
+                    selection={selection}
+                    rowRemoval={rowRemoval}
+                    coveredHeight={isSheetOpen ? coveredHeight : 0}
+                    onCellPress={actions.openCell}
+                    onIndexPress={menus.openIndexMenu}
+                />
+                {!isSheetOpen && (
+                    <>
+                        <ReviewBar
+                            flaggedCount={flaggedCount}
+                            onNextFlagged={actions.openNextFlaggedCell}
+                        />
+                        <EditorToolbar
+                            hasHeaderRow={table.headerRow}
+                            hasPhoto={table.imagePaths.length > 0}
+                            onRowPress={menus.openRowMenu}
+                            onColumnPress={menus.openColumnMenu}
+                            onMergePress={menus.openMergeMenu}
+                            onHeaderPress={() => actions.applyEdit(HEADER_TOGGLE, selection)}
+                            onPhotoPress={() => setOverlay('photos')}
+                            onAddPagePress={addPage}
+                        />
+                    </>
+                )}
+            </View>
+            {isSheetOpen && (
+                <CellEditorSheet onExport={openExport} onHeightChange={setSheetHeight} />
+            )}
+            {overlay === 'photos' && <SheetPhotos onClose={closeOverlay} />}
+            {overlay === 'export' && (
+                <ExportSheet
+                    sheet={sheet}
+                    table={table}
+                    flaggedCount={flaggedCount}
+                    onReview={startReview}
+                    onClose={closeOverlay}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import EditorHeader from '../../components/editor/EditorHeader.js';
+import { useRenamePrompt } from '../../components/useRenamePrompt.js';
+import { canRedo, canUndo } from '../../sheet/history.js';
+import { getColCount } from '../../sheet/table.js';
+import { useEditorActions, useEditorState } from '../../state/editor/EditorContext.js';
+import { getTable, hasDraft } from '../../state/editor/editorState.js';
+import { useSheetRepository } from '../../state/LibraryContext.js';
+import { formatCount } from '../../utilities/formatCount.js';
+
+/** The editor's header for a loaded sheet. Typed text counts as the latest undo step. */
+export default function SheetHeader({ sheet, onBack, onExport }) {
+    const repository = useSheetRepository();
+    const promptRename = useRenamePrompt();
+    const actions = useEditorActions();
+    const rowCount = useEditorState((state) => getTable(state).rows.length);
+    const colCount = useEditorState((state) => getColCount(getTable(state)));
+    const isUndoAvailable = useEditorState((state) => canUndo(state.history) || hasDraft(state));
+    const isRedoAvailable = useEditorState((state) => canRedo(state.history) && !hasDraft(state));
+
+    function renameSheet() {
+        actions.closeCellEditor();
+        promptRename(sheet.title, (title) => repository.updateSheet(sheet.id, { title }));
+    }
+
+    return (
+        <EditorHeader
+            title={sheet.title}
+            subtitle={`${formatCount(rowCount, 'row')} × ${formatCount(colCount, 'column')}`}
+            onBack={onBack}
+            actions={{
+                canUndo: isUndoAvailable,
+                canRedo: isRedoAvailable,
+                onUndo: actions.undo,
+                onRedo: actions.redo,
+                onRename: renameSheet,
+                onExport,
+            }}
+        />
+    );
+}

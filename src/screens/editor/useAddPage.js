@@ -1,0 +1,3 @@
+export function useAddPage() {
+    return () => null;
+}

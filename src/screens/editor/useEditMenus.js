@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import { useDialogs } from '../../components/DialogContext.js';
+import {
+    buildColumnMenu,
+    buildMergeMenu,
+    buildRowMenu,
+} from '../../components/editor/editMenus.js';
+import { useActionMenu } from '../../components/useActionMenu.js';
+import { getEditRestriction } from '../../sheet/edits.js';
+import { useEditorStore } from '../../state/editor/EditorContext.js';
+import { getTable } from '../../state/editor/editorState.js';
+
+/** Joins the reasons why items are disabled into the menu's message. */
+function describeRestrictions(restrictions) {
+    const sentences = [...new Set(restrictions)].filter(Boolean).map((reason) => `${reason}.`);
+    return sentences.length > 0 ? sentences.join(' ') : undefined;
+}
+
+/** Returns stable functions that open the row, column and merge menus for the selection. */
+export function useEditMenus() {
+    const { getState, actions } = useEditorStore();
+    const showActionMenu = useActionMenu();
+    const { showToast } = useDialogs();
+
+    return useMemo(() => {
+        function showMenu(buildMenu) {
+            const table = getTable(getState());
+            const { title, items } = buildMenu(getState().selection, table);
+            const restrictions = items.map(({ edit }) => getEditRestriction(table, edit));
+            showActionMenu({
+                title,
+                message: describeRestrictions(restrictions),
+                actions: items.map(({ edit, selection, ...item }, index) => ({
+                    ...item,
+                    isDisabled: restrictions[index] !== null,
+                    onPress: () => actions.applyEdit(edit, selection),
+                })),
+            });
+        }
+
+        const isSelected = (axis) => (getState().selection?.[axis] ?? null) !== null;
+
+        return {
+            openRowMenu() {
+                if (isSelected('row')) showMenu(buildRowMenu);
+                else showToast('Tap a cell or a row number first');
+            },
+            openColumnMenu() {
+                if (isSelected('col')) showMenu(buildColumnMenu);
+                else showToast('Tap a cell or a column letter first');
+            },
+            openMergeMenu() {
+                if (getState().selection) showMenu(buildMergeMenu);
+                else showToast('Tap a cell or a column letter first');
+            },
+            openIndexMenu(selection) {
+                actions.select(selection);
+                showMenu(selection.col === null ? buildRowMenu : buildColumnMenu);
+            },
+        };
+    }, [getState, actions, showActionMenu, showToast]);
+}

@@ -1,0 +1,49 @@
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDialogs } from '../../components/DialogContext.js';
+import { useEditorState, useEditorStore } from '../../state/editor/EditorContext.js';
+import { hasDraft } from '../../state/editor/editorState.js';
+import { describeError } from '../../utilities/describeError.js';
+
+const LEAVE_ACTIONS = [
+    { id: 'stay', label: 'Keep editing' },
+    { id: 'leave', label: 'Leave without saving', variant: 'danger' },
+];
+
+/** Saves when another screen covers the editor, and asks before unsaved edits are left behind. */
+export function useLeaveGuard() {
+    const navigation = useNavigation();
+    const route = useRoute();
+    const store = useEditorStore();
+    const { showDialog } = useDialogs();
+    const hasUnsavedEdits = useEditorState((state) => state.isUnsaved || hasDraft(state));
+
+    useEffect(
+        () =>
+            navigation.addListener('blur', () => {
+                store.actions.closeCellEditor();
+                store.saveNow();
+            }),
+        [navigation, store],
+    );
+
+    async function confirmLeaving(error) {
+        const choice = await showDialog({
+            title: describeError(error).title,
+            message: 'Your latest edits aren’t saved. If you leave now, they will be lost.',
+            actions: LEAVE_ACTIONS,
+        });
+        return choice === 'leave';
+    }
+
+    usePreventRemove(hasUnsavedEdits, async ({ data }) => {
+        const error = await store.saveNow();
+        if (error === null || (await confirmLeaving(error))) {
+            store.discardUnsavedEdits();
+            navigation.dispatch(data.action);
+        } else if (!navigation.isFocused()) {
+            // A scan that began over the editor tried to replace it.
+            navigation.popTo(route.name, route.params);
+        }
+    });
+}
