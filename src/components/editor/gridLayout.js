@@ -12,6 +12,9 @@ const MAX_COLUMN_WIDTH_FRACTION = 0.8;
 const OVERSCAN_ROW_COUNT = 12;
 const OVERSCAN_COL_COUNT = 2;
 
+/** Keeps the cells that are in view on the largest tablet within MAX_MOUNTED_CELL_COUNT. */
+const MAX_VISIBLE_COL_COUNT = 12;
+
 /** Covers the cell's border and the rounding of glyph advances. */
 const TEXT_SLACK = 3;
 
@@ -23,7 +26,7 @@ function getColumnWidths(columnSizes, fontSize, bodyWidth) {
     const widths = columnSizes.map(({ textWidth }) =>
         clamp(
             Math.ceil(textWidth * fontSize) + 2 * CELL_PADDING + TEXT_SLACK,
-            MIN_COLUMN_WIDTH,
+            Math.max(MIN_COLUMN_WIDTH, Math.ceil(bodyWidth / MAX_VISIBLE_COL_COUNT)),
             Math.floor(bodyWidth * MAX_COLUMN_WIDTH_FRACTION),
         ),
     );

@@ -1,3 +1,79 @@
-export function useAddPage() {
-    return () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useDialogs } from '../../components/DialogContext.js';
+import {
+    buildOverflowDialog,
+    buildRepeatsDialog,
+    describeJoin,
+} from '../../components/editor/addPageMessages.js';
+import { joinPage } from '../../sheet/pages/joinPage.js';
+import { createTable } from '../../sheet/table.js';
+import { useEditorStore } from '../../state/editor/EditorContext.js';
+import { getTable } from '../../state/editor/editorState.js';
+import { useSheetRepository } from '../../state/LibraryContext.js';
+import { useScan } from '../../state/scan/ScanContext.js';
+import { describeError } from '../../utilities/describeError.js';
+
+const RETRY_ACTIONS = [
+    { id: 'retry', label: 'Try again' },
+    { id: 'cancel', label: 'Cancel' },
+];
+
+/** Returns `addPage()`, which scans another page and appends its rows as one undo step. */
+export function useAddPage(sheetId, showNotices) {
+    const navigation = useNavigation();
+    const repository = useSheetRepository();
+    const { getState, actions } = useEditorStore();
+    const { startScan, createScanFromPage } = useScan();
+    const { showDialog, showToast } = useDialogs();
+
+    function joinToSheet(page, imagePaths, removeRepeats) {
+        return joinPage(getTable(getState()), createTable(page.grid, imagePaths), {
+            removeRepeats,
+        });
+    }
+
+    async function confirmRepeatRemoval(page) {
+        const { repeatedRowCount } = joinToSheet(page, [], false);
+        if (repeatedRowCount === 0) return false;
+        return (await showDialog(buildRepeatsDialog(repeatedRowCount))) === 'remove';
+    }
+
+    async function appendPage(page, removeRepeats) {
+        const imagePath = await repository.storePageImage(sheetId, page.image.uri);
+        const join = joinToSheet(page, [imagePath], removeRepeats);
+        const selection = { row: join.firstAddedRow, col: null, isScrolledToTop: true };
+        actions.applyEdit({ type: 'tableReplace', payload: { table: join.table } }, selection);
+        showNotices(page.notices);
+        showToast(describeJoin(join));
+    }
+
+    async function openAsNewScan(page) {
+        const newSheetId = await createScanFromPage(page);
+        navigation.replace('Editor', { sheetId: newSheetId, notices: page.notices });
+    }
+
+    /** Runs `storePage`, and offers to repeat it after a failure while the page is still cached. */
+    async function runWithRetry(storePage) {
+        try {
+            await storePage();
+        } catch (error) {
+            const choice = await showDialog({ ...describeError(error), actions: RETRY_ACTIONS });
+            if (choice === 'retry') await runWithRetry(storePage);
+        }
+    }
+
+    async function handlePageRead(page) {
+        const removeRepeats = await confirmRepeatRemoval(page);
+        const join = joinToSheet(page, [], removeRepeats);
+        const isOverflowing = join.overflowRowCount > 0 || join.overflowColCount > 0;
+        if (!isOverflowing && join.addedRowCount === 0) {
+            showToast('That page has no new rows');
+            return;
+        }
+        const choice = isOverflowing ? await showDialog(buildOverflowDialog(join)) : 'append';
+        if (choice === 'append') await runWithRetry(() => appendPage(page, removeRepeats));
+        if (choice === 'newScan') await runWithRetry(() => openAsNewScan(page));
+    }
+
+    return () => startScan({ onPageRead: handlePageRead });
 }
