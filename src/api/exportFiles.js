@@ -13,7 +13,7 @@ function getExportDirectory() {
 export async function writeExport(fileName, bytes) {
     const directory = ensureDirectory(new Directory(getExportDirectory(), randomUUID()));
     // expo-file-system leaves characters such as [ unescaped, and Android rejects such a URI.
-    const file = new File(directory.uri + encodeURIComponent(fileName));
+    const file = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
     await writeVerified(file, bytes.length, () => file.write(bytes));
     return file.uri;
 }

@@ -10,7 +10,7 @@ async function renderImage(uri, addTransforms, saveOptions) {
     const context = ImageManipulator.manipulate(uri);
     let renderedImage;
     try {
-        addTransforms(context);
+        await addTransforms(context);
         renderedImage = await context.renderAsync();
         return await renderedImage.saveAsync(saveOptions);
     } finally {
@@ -36,6 +36,19 @@ function getCropRectangle(cropBox, { width, height }) {
 
 function getRotatedSize({ width, height }, quarterTurnCount) {
     return quarterTurnCount % 2 === 0 ? { width, height } : { width: height, height: width };
+}
+
+/**
+ * Android resizes bilinearly, so one step of more than 2:1 would skip pixels and break up thin
+ * ruling lines. Each step here at most halves the image.
+ */
+async function resizeInSteps(context, { width, height }) {
+    const source = await context.renderAsync();
+    const stepCount = Math.ceil(Math.log2(source.width / width));
+    source.release();
+    for (let step = Math.max(stepCount, 1) - 1; step >= 0; step -= 1) {
+        context.resize({ width: width * 2 ** step, height: height * 2 ** step });
+    }
 }
 
 function decodeBase64(base64) {
@@ -84,7 +97,7 @@ export function createImages({ normaliseImage, verifyJpeg, deleteCachedImage }) 
 
         /** Resolves to the bytes of the image at `uri`, scaled to `size` and encoded as JPEG. */
         async readScaledJpeg(uri, size) {
-            const addTransforms = (context) => context.resize(size);
+            const addTransforms = (context) => resizeInSteps(context, size);
             const result = await renderImage(uri, addTransforms, ANALYSIS_SAVE_OPTIONS);
             await deleteCachedImage(result.uri);
             return decodeBase64(result.base64);
