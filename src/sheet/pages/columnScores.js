@@ -14,10 +14,14 @@ const NEUTRAL_HEADER_SIMILARITY = 0.35;
 /** Edges this many characters apart no longer count as aligned. */
 const ALIGNMENT_TOLERANCE = 3;
 
-function scoreHeaders(tableProfile, pageProfile) {
+function scoreHeaders(tableProfile, pageProfile, commonHeaders) {
     const { header: first } = tableProfile;
     const { header: second } = pageProfile;
     if (!first || !second) return 0;
+    // 'Debit' resembles 'Credit', but is no misreading of it when both sides have a 'Debit'.
+    if (first !== second && (commonHeaders.has(first) || commonHeaders.has(second))) {
+        return -HEADER_WEIGHT;
+    }
     const similarity = getSimilarity(first, second);
     if (similarity >= NEUTRAL_HEADER_SIMILARITY) return HEADER_WEIGHT * similarity ** 2;
     const isInconclusive =
@@ -25,13 +29,16 @@ function scoreHeaders(tableProfile, pageProfile) {
     return isInconclusive ? 0 : -HEADER_WEIGHT;
 }
 
-/** Scores header and content, which do not depend on how the two photos are aligned. */
-export function scoreTexts(tableProfile, pageProfile) {
+/**
+ * Scores header and content, which do not depend on how the two photos are aligned.
+ * `commonHeaders` is the Set of headers that occur in both the table and the page.
+ */
+export function scoreTexts(tableProfile, pageProfile, commonHeaders) {
     const contentScore =
         tableProfile.content && pageProfile.content
             ? compareContent(tableProfile.content, pageProfile.content) - NEUTRAL_CONTENT_SIMILARITY
             : 0;
-    return scoreHeaders(tableProfile, pageProfile) + CONTENT_WEIGHT * contentScore;
+    return scoreHeaders(tableProfile, pageProfile, commonHeaders) + CONTENT_WEIGHT * contentScore;
 }
 
 /** Returns a score from -1 for distant spans to 1 for equal ones, for any text alignment. */

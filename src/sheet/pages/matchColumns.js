@@ -14,6 +14,12 @@ const MIN_CONTAINED_SHARE = 0.5;
 /** Only the page columns within this distance of their expected index are compared. */
 const MAX_COL_DISPLACEMENT = 4;
 
+function findCommonHeaders(tableProfiles, pageProfiles) {
+    const listHeaders = (profiles) => profiles.map(([profile]) => profile.header);
+    const pageHeaders = listHeaders(pageProfiles);
+    return new Set(listHeaders(tableProfiles).filter((header) => pageHeaders.includes(header)));
+}
+
 /**
  * Lists every possible match, ordered by `tableCol`. A Match pairs `tableColCount` columns from
  * `tableCol` with `pageColCount` columns from `pageCol`; at most one of the counts exceeds 1.
@@ -23,6 +29,7 @@ function listCandidates(tableProfiles, pageProfiles) {
     const isNear = (displacement) =>
         displacement >= Math.min(0, surplus) - MAX_COL_DISPLACEMENT &&
         displacement <= Math.max(0, surplus) + MAX_COL_DISPLACEMENT;
+    const commonHeaders = findCommonHeaders(tableProfiles, pageProfiles);
     const candidates = [];
     tableProfiles.forEach((tableRuns, tableCol) => {
         pageProfiles.forEach((pageRuns, pageCol) => {
@@ -30,7 +37,7 @@ function listCandidates(tableProfiles, pageProfiles) {
             const addCandidate = (tableColCount, pageColCount) => {
                 const pageRun = pageRuns[pageColCount - 1];
                 if (pageRun.isTooLong) return;
-                const textScore = scoreTexts(tableRuns[tableColCount - 1], pageRun);
+                const textScore = scoreTexts(tableRuns[tableColCount - 1], pageRun, commonHeaders);
                 candidates.push({ tableCol, tableColCount, pageCol, pageColCount, textScore });
             };
             for (let count = 1; count <= pageRuns.length; count++) addCandidate(1, count);

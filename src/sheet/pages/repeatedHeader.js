@@ -10,6 +10,7 @@ const MIN_LABEL_SHARE = 0.5;
 
 const NO_REPEATED_HEADER = { tableHeaderIndex: -1, pageHeaderIndex: -1, repeatedIndices: [] };
 
+const listIndices = (first, count) => Array.from({ length: count }, (_, index) => first + index);
 const listFilledCells = (cells) => cells.filter((cell) => cell.text !== '');
 const hasDigitCell = (cells) => cells.some((cell) => isMostlyDigits(cell.text));
 
@@ -26,17 +27,21 @@ function isSameLabel(firstCell, secondCell) {
 }
 
 /**
- * Returns the share of labels that two rows have in common, in any order. The smaller row is the
- * reference, since the user may have deleted columns; labels that the user retyped do not count.
+ * Returns the count and share of labels that two rows have in common, in any order. The share is of
+ * the smaller row, since the user may have deleted columns, and ignores labels that were retyped.
  */
-function getCommonLabelShare(tableRow, pageRow) {
+function compareLabels(tableRow, pageRow) {
     const tableCells = listFilledCells(tableRow);
     const pageCells = listFilledCells(pageRow);
     const isOnPage = (cell) => pageCells.some((pageCell) => isSameLabel(cell, pageCell));
-    const matchCount = tableCells.filter(isOnPage).length;
-    if (matchCount < Math.min(2, tableCells.length)) return 0;
+    const isInTable = (cell) => tableCells.some((tableCell) => isSameLabel(tableCell, cell));
+    const matchCount = Math.min(
+        tableCells.filter(isOnPage).length,
+        pageCells.filter(isInTable).length,
+    );
+    if (matchCount < Math.min(2, tableCells.length)) return { matchCount: 0, share: 0 };
     const comparableCells = tableCells.filter((cell) => !isTypedCell(cell) || isOnPage(cell));
-    return matchCount / Math.min(comparableCells.length, pageCells.length);
+    return { matchCount, share: matchCount / Math.min(comparableCells.length, pageCells.length) };
 }
 
 /** Tests whether the row holds only words and has numbers below it, which no data row does. */
@@ -44,23 +49,25 @@ function isLabelRow(rows, row) {
     return !hasDigitCell(rows[row]) && rows.slice(row + 1).some(hasDigitCell);
 }
 
-/** Returns the index of the first row that is not a title, if it is a header, or else -1. */
-function findTableHeader(table) {
+/** Returns the index of the first row that is not a title, or -1. */
+function findFirstFullRow(table) {
     const colCount = getColCount(table);
     const minCellCount = Math.max(Math.min(2, colCount), colCount / 2);
-    const row = table.rows
+    return table.rows
         .slice(0, MAX_TITLE_ROW_COUNT + 1)
         .findIndex((cells) => listFilledCells(cells).length >= minCellCount);
-    return row >= 0 && (table.headerRow || isLabelRow(table.rows, row)) ? row : -1;
 }
 
 /** A header that resembles data must match in full, so that no data row is taken for it. */
 function findPageHeader(tableRows, tableHeaderIndex, pageRows) {
     const hasLabels = isLabelRow(tableRows, tableHeaderIndex);
-    return pageRows.slice(0, MAX_TITLE_ROW_COUNT + 1).findIndex((cells) => {
+    const matchCounts = pageRows.slice(0, MAX_TITLE_ROW_COUNT + 1).map((cells) => {
+        const { matchCount, share } = compareLabels(tableRows[tableHeaderIndex], cells);
         const minShare = hasLabels && !hasDigitCell(cells) ? MIN_LABEL_SHARE : 1;
-        return getCommonLabelShare(tableRows[tableHeaderIndex], cells) >= minShare;
+        return share >= minShare ? matchCount : 0;
     });
+    const bestCount = Math.max(...matchCounts);
+    return bestCount > 0 ? matchCounts.indexOf(bestCount) : -1;
 }
 
 /** Compares the joined text, as a title is cut into cells arbitrarily. Numbers must be equal. */
@@ -92,21 +99,24 @@ function countRepeatedSubheaders(tableRows, tableHeaderIndex, pageRowsBelowHeade
  *     no header. `repeatedIndices` lists the page's header and its repeated titles and subheaders.
  */
 export function findRepeatedHeader(table, pageRows) {
-    const tableHeaderIndex = findTableHeader(table);
+    const tableHeaderIndex = findFirstFullRow(table);
     if (tableHeaderIndex < 0) return NO_REPEATED_HEADER;
+    const isKnownHeader = table.headerRow || isLabelRow(table.rows, tableHeaderIndex);
+    const unrepeatedHeader = isKnownHeader
+        ? { ...NO_REPEATED_HEADER, tableHeaderIndex }
+        : NO_REPEATED_HEADER;
     const pageHeaderIndex = findPageHeader(table.rows, tableHeaderIndex, pageRows);
-    if (pageHeaderIndex < 0) return { ...NO_REPEATED_HEADER, tableHeaderIndex };
+    if (pageHeaderIndex < 0) return unrepeatedHeader;
 
     const titleRows = table.rows.slice(0, tableHeaderIndex);
-    const subheaderCount = countRepeatedSubheaders(
-        table.rows,
-        tableHeaderIndex,
-        pageRows.slice(pageHeaderIndex + 1),
+    const titleIndices = listIndices(0, pageHeaderIndex).filter((row) =>
+        titleRows.some((titleRow) => isSameHeading(titleRow, pageRows[row])),
     );
-    const isRepeated = (row) =>
-        row < pageHeaderIndex
-            ? titleRows.some((titleRow) => isSameHeading(titleRow, pageRows[row]))
-            : row <= pageHeaderIndex + subheaderCount;
-    const repeatedIndices = Array.from(pageRows.keys()).filter(isRepeated);
+    // Identical data rows can be real, but not below an identical title.
+    if (!isKnownHeader && titleIndices.length === 0) return unrepeatedHeader;
+
+    const rowsBelowHeader = pageRows.slice(pageHeaderIndex + 1);
+    const subheaderCount = countRepeatedSubheaders(table.rows, tableHeaderIndex, rowsBelowHeader);
+    const repeatedIndices = [...titleIndices, ...listIndices(pageHeaderIndex, 1 + subheaderCount)];
     return { tableHeaderIndex, pageHeaderIndex, repeatedIndices };
 }

@@ -10,6 +10,7 @@ export function foldText(text) {
     return text
         .toLowerCase()
         .replace(/\s+|[.:]$/g, '')
+        .replace(/rn/g, 'm')
         .replace(/[oli|sb,]/g, (character) => CONFUSABLE_CHARACTERS[character]);
 }
 
