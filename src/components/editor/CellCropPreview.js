@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { fitContainer, useImageResolution } from 'react-native-zoom-toolkit';
+import { lightColors } from '../../styles/palettes.js';
 import { radius, spacing, useThemedStyles } from '../../styles/theme.js';
 import { scaleBox } from './cellRegion.js';
 
@@ -68,11 +69,12 @@ const createStyles = (colors) =>
             backgroundColor: colors.background,
         },
         image: { position: 'absolute', transformOrigin: 'top left' },
+        // The outline lies on paper, so it uses the light palette in both themes.
         outline: {
             position: 'absolute',
             borderWidth: 2,
             borderRadius: spacing.xs + 2,
-            borderColor: colors.header,
+            borderColor: lightColors.primary,
         },
-        flagOutline: { borderColor: colors.flagMarker },
+        flagOutline: { borderColor: lightColors.flagMarker },
     });

@@ -1,7 +1,14 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CELL_LENGTH } from '../../sheet/limits.js';
-import { BUTTON_HEIGHT, fonts, radius, spacing, useThemedStyles } from '../../styles/theme.js';
+import {
+    ANIMATION_DURATION_MS,
+    BUTTON_HEIGHT,
+    fonts,
+    radius,
+    spacing,
+    useThemedStyles,
+} from '../../styles/theme.js';
 import Button from '../Button.js';
 import IconButton from '../IconButton.js';
 import TextField from '../TextField.js';
@@ -24,7 +31,13 @@ export default function CellForm({
 }) {
     const styles = useThemedStyles(createStyles);
     const inputRef = useRef(null);
-    useEffect(() => inputRef.current.focus(), [address, isMultiline]);
+    useEffect(() => {
+        const focusField = () => inputRef.current.focus();
+        focusField();
+        // A field can refuse the focus while its sheet is still sliding in.
+        const timer = setTimeout(focusField, ANIMATION_DURATION_MS);
+        return () => clearTimeout(timer);
+    }, [address, isMultiline]);
 
     const clearText = () => onChangeText('');
     const confirmText = () => onConfirm();

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
     MAX_BAR_FONT_SCALE,
     MIN_TOUCH_SIZE,
@@ -6,17 +6,23 @@ import {
     spacing,
     useThemedStyles,
 } from '../../styles/theme.js';
+import { formatCount } from '../../utilities/formatCount.js';
 import AppText from '../AppText.js';
 import Header from '../Header.js';
 import Icon from '../Icon.js';
 import IconButton from '../IconButton.js';
 import Touchable from '../Touchable.js';
 
+/** The narrowest window in which "200 rows × 50 columns" fits beside the buttons. */
+const MIN_FULL_SIZE_TEXT_WIDTH = 360;
 const BAR_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 /** Without `actions` (while loading, or after a failed load) it shows only Back and the title. */
-export default function EditorHeader({ title, subtitle, onBack, actions }) {
+export default function EditorHeader({ title, rowCount, colCount, onBack, actions }) {
     const styles = useThemedStyles(createStyles);
+    const { width, fontScale } = useWindowDimensions();
+    const sizeText = `${formatCount(rowCount, 'row')} × ${formatCount(colCount, 'column')}`;
+    const isNarrow = width / Math.min(fontScale, MAX_BAR_FONT_SCALE) < MIN_FULL_SIZE_TEXT_WIDTH;
     const titleText = (
         <AppText variant="heading" color="onHeader" style={styles.titleText} {...BAR_TEXT_PROPS}>
             {title}
@@ -37,7 +43,7 @@ export default function EditorHeader({ title, subtitle, onBack, actions }) {
                     <>
                         <Touchable
                             aria-label={`Rename ${title}`}
-                            accessibilityHint={subtitle}
+                            accessibilityHint={sizeText}
                             onPress={actions.onRename}
                             style={styles.titleButton}
                         >
@@ -51,7 +57,7 @@ export default function EditorHeader({ title, subtitle, onBack, actions }) {
                                 color="onHeaderMuted"
                                 {...BAR_TEXT_PROPS}
                             >
-                                {subtitle}
+                                {isNarrow ? `${rowCount} × ${colCount}` : sizeText}
                             </AppText>
                         </Touchable>
                         <IconButton

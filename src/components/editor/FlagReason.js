@@ -1,15 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing, useThemedStyles } from '../../styles/theme.js';
 import AppText from '../AppText.js';
 import Touchable from '../Touchable.js';
 
+/** A suggestion that would leave the message less than this moves to the next line. */
+const MIN_MESSAGE_WIDTH = 120;
+
 /** Why the cell is flagged, with the suggested text as a one-tap fix where there is one. */
 export default function FlagReason({ flag, onUseSuggestion }) {
     const styles = useThemedStyles(createStyles);
+    const { fontScale } = useWindowDimensions();
     const { message, suggestion } = flag;
     return (
         <View style={styles.reason}>
-            <AppText variant="detail" color="flagText" style={styles.message}>
+            <AppText
+                variant="detail"
+                color="flagText"
+                style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+            >
                 {message}
             </AppText>
             {suggestion !== null && (
@@ -18,11 +26,11 @@ export default function FlagReason({ flag, onUseSuggestion }) {
                     onPress={() => onUseSuggestion(suggestion)}
                     style={styles.suggestion}
                 >
-                    <AppText font="bold" color="flagText" numberOfLines={2}>
-                        Use{' '}
-                        <AppText font="mono" color="flagText">
-                            {suggestion}
-                        </AppText>
+                    <AppText font="bold" color="flagText">
+                        Use
+                    </AppText>
+                    <AppText font="mono" color="flagText" style={styles.suggestedText}>
+                        {suggestion}
                     </AppText>
                 </Touchable>
             )}
@@ -35,14 +43,18 @@ const createStyles = (colors) =>
         reason: {
             minHeight: MIN_TOUCH_SIZE,
             flexDirection: 'row',
+            flexWrap: 'wrap',
             alignItems: 'center',
             gap: spacing.sm,
         },
-        message: { flex: 1 },
+        message: { flexGrow: 1, flexShrink: 1 },
+        suggestedText: { flexShrink: 1 },
         suggestion: {
             minHeight: MIN_TOUCH_SIZE,
-            maxWidth: '60%',
-            justifyContent: 'center',
+            maxWidth: '100%',
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: spacing.sm,
             paddingHorizontal: spacing.lg,
             borderRadius: radius.sheet,
             backgroundColor: colors.flagFill,

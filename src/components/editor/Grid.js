@@ -1,9 +1,9 @@
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useThemedStyles } from '../../styles/theme.js';
 import GridIndex from './GridIndex.js';
-import { computeGridLayout, getRowTop } from './gridLayout.js';
+import { computeGridLayout, getRowTop, ROW_INDEX_WIDTH } from './gridLayout.js';
 import GridRow from './GridRow.js';
 import { useGridScroll } from './useGridScroll.js';
 import { useRowCollapse } from './useRowCollapse.js';
@@ -24,7 +24,13 @@ function listIndices(start, end) {
  * horizontal scroll view of cells; the column indices and the pinned header follow the latter on
  * the UI thread. `coveredHeight` is how much of the grid's bottom lies behind a sheet.
  */
-function Grid({ columnSizes, rowRemoval, coveredHeight, onIndexPress, ...rowProps }) {
+export default function Grid({
+    columnSizes,
+    rowRemoval,
+    coveredHeight,
+    onIndexPress,
+    ...rowProps
+}) {
     const { table, selection } = rowProps;
     const styles = useThemedStyles(createStyles);
     const { fontScale, ...windowSize } = useWindowDimensions();
@@ -42,7 +48,7 @@ function Grid({ columnSizes, rowRemoval, coveredHeight, onIndexPress, ...rowProp
             }),
         [columnSizes, table, width, height, coveredHeight, fontScale],
     );
-    const { indexSize, rowHeight, pinnedRowCount } = layout;
+    const { columnIndexHeight, rowHeight, pinnedRowCount } = layout;
     const {
         mountedRange,
         scrollX,
@@ -67,7 +73,7 @@ function Grid({ columnSizes, rowRemoval, coveredHeight, onIndexPress, ...rowProp
             key={row}
             row={row}
             top={top}
-            width={indexSize}
+            width={ROW_INDEX_WIDTH}
             height={rowHeight}
             isActive={selection?.row === row}
             onPress={onIndexPress}
@@ -80,7 +86,7 @@ function Grid({ columnSizes, rowRemoval, coveredHeight, onIndexPress, ...rowProp
             col={column.col}
             left={column.left}
             width={column.width}
-            height={indexSize}
+            height={columnIndexHeight}
             isActive={selection?.col === column.col}
             onPress={onIndexPress}
         />
@@ -100,15 +106,15 @@ function Grid({ columnSizes, rowRemoval, coveredHeight, onIndexPress, ...rowProp
 
     return (
         <View testID="grid" onLayout={handleLayout} style={styles.grid}>
-            <View style={[styles.band, { height: indexSize + pinnedRowCount * rowHeight }]}>
-                <View style={{ width: indexSize }}>
-                    <View style={[styles.corner, { height: indexSize }]} />
-                    {pinnedRowCount > 0 && renderRowIndex(0, indexSize)}
+            <View style={[styles.band, { height: columnIndexHeight + pinnedRowCount * rowHeight }]}>
+                <View style={styles.rowIndices}>
+                    <View style={[styles.corner, { height: columnIndexHeight }]} />
+                    {pinnedRowCount > 0 && renderRowIndex(0, columnIndexHeight)}
                 </View>
                 <View style={styles.headWindow}>
                     <Animated.View style={[styles.head, { width: layout.contentWidth }, headShift]}>
-                        {columns.map(renderColumnIndex)}
-                        {pinnedRowCount > 0 && renderRow(0, indexSize)}
+                        {columnIndexHeight > 0 && columns.map(renderColumnIndex)}
+                        {pinnedRowCount > 0 && renderRow(0, columnIndexHeight)}
                     </Animated.View>
                 </View>
             </View>
@@ -123,7 +129,7 @@ function Grid({ columnSizes, rowRemoval, coveredHeight, onIndexPress, ...rowProp
                 ]}
                 {...SCROLL_VIEW_PROPS}
             >
-                <View style={{ width: indexSize }}>
+                <View style={styles.rowIndices}>
                     {bodyRows.map((row) => renderRowIndex(row, getRowTop(layout, row)))}
                 </View>
                 <Animated.ScrollView
@@ -142,12 +148,11 @@ function Grid({ columnSizes, rowRemoval, coveredHeight, onIndexPress, ...rowProp
     );
 }
 
-export default memo(Grid);
-
 const createStyles = (colors) =>
     StyleSheet.create({
         grid: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
         band: { flexDirection: 'row' },
+        rowIndices: { width: ROW_INDEX_WIDTH },
         corner: {
             borderRightWidth: 1,
             borderBottomWidth: 1,

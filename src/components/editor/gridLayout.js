@@ -5,8 +5,10 @@ export const CELL_FONT_SIZE = 15;
 export const CELL_LINE_HEIGHT = 18;
 export const CELL_LINE_COUNT = 2;
 export const CELL_PADDING = 10;
+export const ROW_INDEX_WIDTH = MIN_TOUCH_SIZE;
 
 const MAX_FONT_SCALE = 2;
+const COLUMN_INDEX_HEIGHTS = [MIN_TOUCH_SIZE, 24];
 const MIN_COLUMN_WIDTH = 64;
 const MAX_COLUMN_WIDTH_FRACTION = 0.8;
 const OVERSCAN_ROW_COUNT = 12;
@@ -35,6 +37,17 @@ function getColumnWidths(columnSizes, fontSize, bodyWidth) {
 }
 
 /**
+ * Leaves room for the selected cell above the keyboard: the column indices shrink, then
+ * disappear, and last the header row scrolls with the others.
+ */
+function fitHead(visibleHeight, rowHeight, headerRow) {
+    const pinnedRowCount = headerRow && visibleHeight >= 2 * rowHeight ? 1 : 0;
+    const spareHeight = visibleHeight - (pinnedRowCount + 1) * rowHeight;
+    const columnIndexHeight = COLUMN_INDEX_HEIGHTS.find((height) => height <= spareHeight) ?? 0;
+    return { pinnedRowCount, columnIndexHeight };
+}
+
+/**
  * Returns the grid's geometry in points. The body is the part that scrolls: it lies right of the
  * row indices and below the column indices and the pinned rows. `viewport.coveredHeight` is the
  * part of the viewport that lies behind the cell editor and the keyboard.
@@ -43,11 +56,9 @@ export function computeGridLayout({ columnSizes, rowCount, headerRow, viewport, 
     const scale = Math.min(fontScale, MAX_FONT_SCALE);
     const textHeight = Math.ceil(CELL_LINE_COUNT * CELL_LINE_HEIGHT * scale);
     const rowHeight = Math.max(MIN_TOUCH_SIZE, textHeight + spacing.sm);
-    const indexSize = MIN_TOUCH_SIZE;
-    const bodyWidth = viewport.width - indexSize;
-    const heightBelowIndices = viewport.height - viewport.coveredHeight - indexSize;
-    // A pinned header must leave room for the selected cell.
-    const pinnedRowCount = headerRow && heightBelowIndices >= 2 * rowHeight ? 1 : 0;
+    const bodyWidth = viewport.width - ROW_INDEX_WIDTH;
+    const visibleHeight = viewport.height - viewport.coveredHeight;
+    const { pinnedRowCount, columnIndexHeight } = fitHead(visibleHeight, rowHeight, headerRow);
 
     let contentWidth = 0;
     const widths = getColumnWidths(columnSizes, CELL_FONT_SIZE * scale, bodyWidth);
@@ -62,11 +73,11 @@ export function computeGridLayout({ columnSizes, rowCount, headerRow, viewport, 
         rowCount,
         pinnedRowCount,
         rowHeight,
-        indexSize,
+        columnIndexHeight,
         contentWidth,
         contentHeight: (rowCount - pinnedRowCount) * rowHeight,
         bodyWidth,
-        bodyHeight: viewport.height - indexSize - pinnedRowCount * rowHeight,
+        bodyHeight: viewport.height - columnIndexHeight - pinnedRowCount * rowHeight,
         coveredHeight: viewport.coveredHeight,
     };
 }
@@ -106,8 +117,8 @@ export function getMountedRange(layout, offset) {
 }
 
 /** Returns the offset nearest to `offset` that shows a span, with a margin where there is room. */
-function revealSpan(offset, visibleLength, start, length) {
-    const margin = clamp((visibleLength - length) / 2, 0, spacing.xl);
+function revealSpan(offset, visibleLength, start, length, preferredMargin) {
+    const margin = visibleLength >= length + 2 * preferredMargin ? preferredMargin : 0;
     const minOffset = start + length + margin - visibleLength;
     return Math.max(0, Math.min(Math.max(offset, minOffset), start - margin));
 }
@@ -116,13 +127,18 @@ function getRevealOffsetY(layout, offsetY, { row, isScrolledToTop }) {
     if (row === null || row < layout.pinnedRowCount) return offsetY;
     const top = getRowTop(layout, row);
     const visibleHeight = layout.bodyHeight - layout.coveredHeight;
-    const y = isScrolledToTop ? top : revealSpan(offsetY, visibleHeight, top, layout.rowHeight);
+    const { rowHeight } = layout;
+    // With room for less than two rows, a row at the top leaves no sliver of the one before it.
+    const y =
+        isScrolledToTop || visibleHeight < 2 * rowHeight
+            ? top
+            : revealSpan(offsetY, visibleHeight, top, rowHeight, rowHeight);
     return clamp(y, 0, layout.contentHeight - visibleHeight);
 }
 
 function getRevealOffsetX({ columns, bodyWidth, contentWidth }, offsetX, { col }) {
     if (col === null) return offsetX;
-    const x = revealSpan(offsetX, bodyWidth, columns[col].left, columns[col].width);
+    const x = revealSpan(offsetX, bodyWidth, columns[col].left, columns[col].width, spacing.lg);
     return clamp(x, 0, contentWidth - bodyWidth);
 }
 

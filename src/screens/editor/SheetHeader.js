@@ -5,7 +5,6 @@ import { getColCount } from '../../sheet/table.js';
 import { useEditorActions, useEditorState } from '../../state/editor/EditorContext.js';
 import { getTable, hasDraft } from '../../state/editor/editorState.js';
 import { useSheetRepository } from '../../state/LibraryContext.js';
-import { formatCount } from '../../utilities/formatCount.js';
 
 /** The editor's header for a loaded sheet. Typed text counts as the latest undo step. */
 export default function SheetHeader({ sheet, onBack, onExport }) {
@@ -25,7 +24,8 @@ export default function SheetHeader({ sheet, onBack, onExport }) {
     return (
         <EditorHeader
             title={sheet.title}
-            subtitle={`${formatCount(rowCount, 'row')} × ${formatCount(colCount, 'column')}`}
+            rowCount={rowCount}
+            colCount={colCount}
             onBack={onBack}
             actions={{
                 canUndo: isUndoAvailable,

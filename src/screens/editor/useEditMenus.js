@@ -10,10 +10,15 @@ import { getEditRestriction } from '../../sheet/edits.js';
 import { useEditorStore } from '../../state/editor/EditorContext.js';
 import { getTable } from '../../state/editor/editorState.js';
 
-/** Joins the reasons why items are disabled into the menu's message. */
-function describeRestrictions(restrictions) {
-    const sentences = [...new Set(restrictions)].filter(Boolean).map((reason) => `${reason}.`);
-    return sentences.length > 0 ? sentences.join(' ') : undefined;
+const lowerCaseInitial = (text) => text[0].toLowerCase() + text.slice(1);
+
+/** Returns the menu's message: one line for each distinct reason why an item is disabled. */
+function describeRestrictions(items, restrictions) {
+    const lines = [...new Set(restrictions)].filter(Boolean).map((reason) => {
+        const { label } = items[restrictions.indexOf(reason)];
+        return `Can’t ${lowerCaseInitial(label)}: ${lowerCaseInitial(reason)}.`;
+    });
+    return lines.length > 0 ? lines.join('\n') : undefined;
 }
 
 /** Returns stable functions that open the row, column and merge menus for the selection. */
@@ -29,7 +34,7 @@ export function useEditMenus() {
             const restrictions = items.map(({ edit }) => getEditRestriction(table, edit));
             showActionMenu({
                 title,
-                message: describeRestrictions(restrictions),
+                message: describeRestrictions(items, restrictions),
                 actions: items.map(({ edit, selection, ...item }, index) => ({
                     ...item,
                     isDisabled: restrictions[index] !== null,

@@ -36,14 +36,19 @@ export function useLeaveGuard() {
         return choice === 'leave';
     }
 
-    usePreventRemove(hasUnsavedEdits, async ({ data }) => {
+    /** An incoming share resets the stack; the editor and its edits then stay beneath that scan. */
+    function resetAboveEditor({ routes: [tabsRoute, ...scanRoutes] }) {
+        const routes = [tabsRoute, route, ...scanRoutes];
+        navigation.reset({ index: routes.length - 1, routes });
+    }
+
+    usePreventRemove(hasUnsavedEdits, async ({ data: { action } }) => {
         const error = await store.saveNow();
-        if (error === null || (await confirmLeaving(error))) {
+        if (error && action.type === 'RESET') {
+            resetAboveEditor(action.payload);
+        } else if (!error || (await confirmLeaving(error))) {
             store.discardUnsavedEdits();
-            navigation.dispatch(data.action);
-        } else if (!navigation.isFocused()) {
-            // A scan that began over the editor tried to replace it.
-            navigation.popTo(route.name, route.params);
+            navigation.dispatch(action);
         }
     });
 }

@@ -12,7 +12,9 @@ const WIDE_CHARACTERS = 'mwMW@%';
 const FIRST_CJK_CHARACTER = '\u2e80';
 
 /** Longer text wraps, so measuring further would not widen the column. */
-export const MAX_TEXT_WIDTH = 15;
+const MAX_TEXT_WIDTH = 15;
+const MIN_WRAPPED_HEADER_WIDTH = 7;
+const WRAPPED_HEADER_FRACTION = 0.65;
 
 function getCharacterWidth(character) {
     if (NARROW_CHARACTERS.includes(character)) return NARROW_WIDTH;
@@ -38,8 +40,15 @@ function measureProportionalCell(cell) {
     return proportionalWidths.get(cell);
 }
 
+/** A long header of several words takes two lines, so that it does not widen a narrow column. */
+function measureHeaderCell(cell) {
+    const width = measureProportionalCell(cell) * BOLD_FACTOR;
+    const wrappedWidth = Math.max(MIN_WRAPPED_HEADER_WIDTH, width * WRAPPED_HEADER_FRACTION);
+    return cell.text.includes(' ') ? Math.min(width, wrappedWidth) : width;
+}
+
 function measureColumn({ rows, headerRow }, col, isNumeric) {
-    let width = headerRow ? measureProportionalCell(rows[0][col]) * BOLD_FACTOR : 0;
+    let width = headerRow ? measureHeaderCell(rows[0][col]) : 0;
     for (let row = headerRow ? 1 : 0; row < rows.length; row++) {
         const cell = rows[row][col];
         const cellWidth = isNumeric ? cell.text.length * MONO_WIDTH : measureProportionalCell(cell);

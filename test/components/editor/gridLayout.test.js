@@ -58,8 +58,13 @@ test('a cell that is already visible causes no scrolling', () => {
     expect(getRevealOffset(createLayout(), offset, { row: 5, col: 2 })).toEqual(offset);
 });
 
+test('the column indices shrink before the header is unpinned', () => {
+    const layout = createLayout({ viewport: { ...PHONE, coveredHeight: 480 } });
+    expect(layout).toMatchObject({ pinnedRowCount: 1, columnIndexHeight: 24 });
+});
+
 test('the header is unpinned when it would leave no room for the selected cell', () => {
-    expect(createLayout({ viewport: { ...PHONE, coveredHeight: 490 } }).pinnedRowCount).toBe(0);
+    expect(createLayout({ viewport: { ...PHONE, coveredHeight: 520 } }).pinnedRowCount).toBe(0);
 });
 
 test('a column with longer text is wider', () => {
