@@ -2,16 +2,11 @@ import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import BottomSheet from '../components/BottomSheet.js';
 import { useDialogs } from '../components/DialogContext.js';
-import ChoiceField from '../components/export/ChoiceField.js';
-import CsvOptions from '../components/export/CsvOptions.js';
 import ExportActions from '../components/export/ExportActions.js';
-import { FORMAT_OPTIONS } from '../components/export/exportOptions.js';
+import ExportForm from '../components/export/ExportForm.js';
 import { useUnreviewedWarning } from '../components/export/useUnreviewedWarning.js';
-import XlsxOptions from '../components/export/XlsxOptions.js';
-import TextField from '../components/TextField.js';
 import { findAlteredValues } from '../export/alteredValues.js';
 import { findAmbiguousNumbers } from '../export/numberCells.js';
-import { MAX_TITLE_LENGTH } from '../sheet/limits.js';
 import { getTextRows } from '../sheet/table.js';
 import { useExportActions } from '../state/export/useExportActions.js';
 import { useExportOptions } from '../state/export/useExportOptions.js';
@@ -37,7 +32,7 @@ export default function ExportSheet({ sheet, table, flaggedCount, onReview, onCl
         [format, storeNumbers, rows, headerRow],
     );
 
-    const confirmExport = useUnreviewedWarning({ flaggedCount, onReview });
+    const { isWarningOpen, confirmExport } = useUnreviewedWarning({ flaggedCount, onReview });
     const { failure, isSharing, shareTable, copyTable } = useExportActions({
         sheetId: sheet.id,
         rows,
@@ -56,6 +51,8 @@ export default function ExportSheet({ sheet, table, flaggedCount, onReview, onCl
         copyTable();
     }
 
+    // The warning replaces the sheet, so that the flagged cells show behind it.
+    if (isWarningOpen) return null;
     return (
         <BottomSheet
             title="Export"
@@ -69,34 +66,12 @@ export default function ExportSheet({ sheet, table, flaggedCount, onReview, onCl
                 />
             }
         >
-            <ChoiceField
-                label="Format"
-                options={FORMAT_OPTIONS}
-                value={format}
-                onChange={(value) => updateOptions({ format: value })}
-            />
-            {format === 'csv' ? (
-                <CsvOptions
-                    options={options}
-                    alteredValues={alteredValues}
-                    onChange={updateOptions}
-                />
-            ) : (
-                <XlsxOptions
-                    options={options}
-                    ambiguousNumbers={ambiguousNumbers}
-                    onChange={updateOptions}
-                />
-            )}
-            <TextField
-                label="File name"
-                value={name}
-                placeholder={title}
-                suffix={`.${format}`}
-                maxLength={MAX_TITLE_LENGTH}
-                autoCorrect={false}
-                returnKeyType="done"
-                onChangeText={(value) => updateOptions({ name: value })}
+            <ExportForm
+                options={options}
+                defaultName={title}
+                alteredValues={alteredValues}
+                ambiguousNumbers={ambiguousNumbers}
+                onChange={updateOptions}
             />
         </BottomSheet>
     );

@@ -1,6 +1,7 @@
 /** Reads exported files with libraries that share no code with the app's writers. */
 import { parse } from 'csv-parse/sync';
-import ExcelJS from 'exceljs';
+// The self-contained bundle: under jest-expo the main entry resolves to an untransformed ES module.
+import ExcelJS from 'exceljs/dist/exceljs.bare.js';
 
 /** Decodes UTF-8 `bytes`, keeping the byte-order mark. */
 export function decodeText(bytes) {

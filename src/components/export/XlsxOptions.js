@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import SwitchRow from '../SwitchRow.js';
 import ChoiceField from './ChoiceField.js';
-import { formatExamples } from './formatExamples.js';
 
 /** The height of the delimiter field, so that changing the format does not move the sheet. */
 const SWITCH_ROW_HEIGHT = 76;
@@ -17,6 +16,12 @@ const READING_HINTS = {
     decimals: 'The comma or point marks decimals.',
 };
 
+function getReadingLabel([example, ...others]) {
+    return others.length === 0
+        ? `Store ${example} as`
+        : `Store ${example} and ${others.length} more as`;
+}
+
 /** The number switch, and the choice of reading for `ambiguousNumbers` such as "1,234". */
 export default function XlsxOptions({ options, ambiguousNumbers, onChange }) {
     return (
@@ -30,7 +35,7 @@ export default function XlsxOptions({ options, ambiguousNumbers, onChange }) {
             />
             {ambiguousNumbers.length > 0 && (
                 <ChoiceField
-                    label={`Store ${formatExamples(ambiguousNumbers)} as`}
+                    label={getReadingLabel(ambiguousNumbers)}
                     hint={READING_HINTS[options.ambiguousReading]}
                     options={READING_OPTIONS}
                     value={options.ambiguousReading}

@@ -1,14 +1,18 @@
+import { useState } from 'react';
 import { formatCount } from '../../utilities/formatCount.js';
 import { useDialogs } from '../DialogContext.js';
 
 /**
- * Returns `confirmExport(label)`, which resolves with true when no flagged cell remains or the
+ * `confirmExport(label)` resolves with true when no flagged cell remains or the
  * user chooses the action named `label`. Choosing Review calls `onReview`.
  */
 export function useUnreviewedWarning({ flaggedCount, onReview }) {
     const { showDialog } = useDialogs();
-    return async function confirmExport(label) {
+    const [isWarningOpen, setIsWarningOpen] = useState(false);
+
+    async function confirmExport(label) {
         if (flaggedCount === 0) return true;
+        setIsWarningOpen(true);
         const actionId = await showDialog({
             title: `${formatCount(flaggedCount, 'cell')} not reviewed`,
             message: `${flaggedCount === 1 ? 'It' : 'They'} may have been misread.`,
@@ -17,7 +21,10 @@ export function useUnreviewedWarning({ flaggedCount, onReview }) {
                 { id: 'export', label },
             ],
         });
+        setIsWarningOpen(false);
         if (actionId === 'review') onReview();
         return actionId === 'export';
-    };
+    }
+
+    return { isWarningOpen, confirmExport };
 }
