@@ -1,7 +1,7 @@
 import { checkArithmetic } from './arithmetic/checkArithmetic.js';
 import { analyseColumn } from './flags/analyseColumn.js';
 import { collectFaults } from './flags/collectFaults.js';
-import { getConfidenceCutoffs } from './flags/confidence.js';
+import { getConfidenceCutoffs, hasLowConfidence } from './flags/confidence.js';
 import { getColCount, getColumnCells, hasUnreadMarks } from './table.js';
 
 const UNREAD_MARKS_FLAG = {
@@ -79,7 +79,7 @@ export function getFlag(analysis, row, col, threshold) {
     if (fault) {
         return fault;
     }
-    if (cell.confidence === null || cell.confidence >= analysis.cutoffs[threshold]) {
+    if (!hasLowConfidence(cell, analysis.cutoffs[threshold])) {
         return null;
     }
     return hasUnreadMarks(cell) ? UNREAD_MARKS_FLAG : LOW_CONFIDENCE_FLAG;
@@ -88,7 +88,7 @@ export function getFlag(analysis, row, col, threshold) {
 /** Returns the { row, col } of each cell that is flagged at `threshold`, in reading order. */
 export function listFlaggedCells(analysis, threshold) {
     const { table, faults, cutoffs } = analysis;
-    const cutoff = cutoffs[threshold];
+    const cutoff = cutoffs[threshold].word;
     const rowsWithFaults = new Set(faults.flatMap((faultsByRow) => [...faultsByRow.keys()]));
     const positions = [];
     table.rows.forEach((cells, row) => {

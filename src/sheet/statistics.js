@@ -1,7 +1,3 @@
-export function getSum(values) {
-    return values.reduce((sum, value) => sum + value, 0);
-}
-
 /** Returns the upper median of the non-empty `values`. */
 export function getMedian(values) {
     return Float64Array.from(values).sort()[values.length >> 1];

@@ -1,11 +1,6 @@
-/**
- * Checks a running balance.
- *
- * Hypothesis: { operands: { column, sign }[], isNewestFirst }, one way to derive the balance.
- * Step: { earlierRow, laterRow, error }, two consecutive balances in date order, and the amount by
- * which the later one exceeds what the transactions between them give.
- */
+/** Checks a running balance. */
 
+import { findBalanceRelation } from './findBalanceRelation.js';
 import {
     createRepairMismatch,
     createResultMismatch,
@@ -15,165 +10,94 @@ import {
 } from './misreadings.js';
 
 const REASON = 'balanceMismatch';
-const MAX_OPERAND_DISTANCE = 3;
-const MIN_MATCH_COUNT = 2;
-const MIN_MATCH_SHARE = 0.5;
-/** Small integers, such as a row number next to a column of ones, match by coincidence. */
-const MIN_EVIDENCE_MAGNITUDE = 100;
-/** A hypothesis is rejected once its mismatches outnumber its matches by this many. */
-const MAX_MISMATCH_LEAD = 3;
-const SIGN_PAIRS = [
-    [-1, 1],
-    [1, -1],
-    [1, 1],
-];
+const BALANCE_FAULT = { reason: REASON, message: 'The running balance does not follow' };
+const WRONG_COLUMN_FAULT = {
+    reason: REASON,
+    message: 'The balance moves the other way, so this may be in the wrong column',
+};
 
-function listHypotheses(columns) {
-    const operandLists = columns.flatMap((column, index) => [
-        [{ column, sign: 1 }],
-        [{ column, sign: -1 }],
-        ...columns.slice(index + 1).flatMap((otherColumn) =>
-            SIGN_PAIRS.map(([sign, otherSign]) => [
-                { column, sign },
-                { column: otherColumn, sign: otherSign },
-            ]),
-        ),
-    ]);
-    return operandLists.flatMap((operands) => [
-        { operands, isNewestFirst: false },
-        { operands, isNewestFirst: true },
-    ]);
-}
-
-/** Calls `visit` with each transaction of a step: those after `earlierRow`, up to `laterRow`. */
-function forEachTransaction(operands, earlierRow, laterRow, visit) {
-    const direction = laterRow > earlierRow ? 1 : -1;
-    for (let row = laterRow; row !== earlierRow; row -= direction) {
-        for (let index = 0; index < operands.length; index++) {
-            if (operands[index].column.values[row] !== null) {
-                visit(operands[index], row);
-            }
-        }
-    }
-}
-
-/** Returns the steps that can be checked if most of them hold under `hypothesis`, or null. */
-function testHypothesis(balances, balanceRows, { operands, isNewestFirst }) {
-    const steps = [];
-    let matchCount = 0;
-    let change = 0;
-    const addTransaction = ({ column, sign }, row) => {
-        change += sign * column.values[row];
-    };
-    for (let index = 1; index < balanceRows.length; index++) {
-        const earlierRow = balanceRows[isNewestFirst ? index : index - 1];
-        const laterRow = balanceRows[isNewestFirst ? index - 1 : index];
-        change = 0;
-        forEachTransaction(operands, earlierRow, laterRow, addTransaction);
-        const error = balances[laterRow] - balances[earlierRow] - change;
-        const isMatch = Math.abs(error) < EPSILON;
-        // An unknown value gives NaN; a balance that is only carried forward proves nothing.
-        if (Number.isNaN(error) || (isMatch && change === 0)) {
-            continue;
-        }
-        steps.push({ earlierRow, laterRow, error: isMatch ? 0 : error });
-        matchCount += isMatch ? 1 : 0;
-        if (steps.length - 2 * matchCount >= MAX_MISMATCH_LEAD) {
-            return null;
-        }
-    }
-    const isMeant = matchCount >= Math.max(MIN_MATCH_COUNT, steps.length * MIN_MATCH_SHARE);
-    return isMeant ? { operands, isNewestFirst, steps, matchCount } : null;
+function createTerm(column, row, correction) {
+    return { column, row, impliedValue: column.values[row] + correction };
 }
 
 function listTransactionTerms(operands, { earlierRow, laterRow, error }) {
+    const direction = laterRow > earlierRow ? 1 : -1;
     const terms = [];
-    forEachTransaction(operands, earlierRow, laterRow, ({ column, sign }, row) => {
-        terms.push({ column, row, impliedValue: column.values[row] + sign * error });
-    });
+    for (let row = laterRow; row !== earlierRow; row -= direction) {
+        operands
+            .filter(({ column }) => column.numbers[row])
+            .forEach(({ column, sign }) => terms.push(createTerm(column, row, sign * error)));
+    }
     return terms;
 }
 
-/** Explains a failing step whose neighbours do not fail by the opposite amount. */
-function explainStep(balanceColumn, operands, step, steps) {
-    const createBalanceTerm = (row, correction) => ({
-        column: balanceColumn,
-        row,
-        impliedValue: balanceColumn.values[row] + correction,
-    });
-    const result = createBalanceTerm(step.laterRow, -step.error);
+/** Tests whether `term` would have to be negative in a column that has no negative numbers. */
+function reversesSign({ column, row, impliedValue }) {
+    const isOpposite = Math.abs(impliedValue + column.values[row]) < EPSILON;
+    return isOpposite && column.format.negativeStyle === null;
+}
+
+/** Explains steps[index], which fails while its neighbours do not fail by the opposite amount. */
+function explainStep(balanceColumn, { operands, steps }, index) {
+    const step = steps[index];
+    const result = createTerm(balanceColumn, step.laterRow, -step.error);
+    const balanceTerms = [result, createTerm(balanceColumn, step.earlierRow, step.error)];
     // A balance that a neighbouring step confirms cannot be the misread cell.
-    const isUnconfirmed = ({ row }) =>
-        !steps.some(
-            (other) => other.error === 0 && [other.earlierRow, other.laterRow].includes(row),
-        );
-    const balanceTerms = [result, createBalanceTerm(step.earlierRow, step.error)];
+    const confirmedRows = [steps[index - 1], steps[index + 1]]
+        .filter((neighbour) => neighbour?.error === 0)
+        .flatMap((neighbour) => [neighbour.earlierRow, neighbour.laterRow]);
     const transactionTerms = listTransactionTerms(operands, step);
     const terms = [...transactionTerms, ...balanceTerms];
     const repair = findLikeliestRepair([
         ...transactionTerms,
-        ...balanceTerms.filter(isUnconfirmed),
+        ...balanceTerms.filter(({ row }) => !confirmedRows.includes(row)),
     ]);
     if (!repair) {
         const expectedText = formatCellValue(result, result.impliedValue);
         const message = `The previous balance and the amounts give ${expectedText}`;
         return createResultMismatch(result, terms, { reason: REASON, message });
     }
-    const { column, row, impliedValue } = repair;
-    if (column !== balanceColumn && impliedValue < 0 && column.format.negativeStyle === null) {
-        const message = 'The balance moves the other way. Check the sign and the column';
-        const mismatch = createRepairMismatch(repair, terms, { reason: REASON, message });
-        return operands.length > 1
-            ? createResultMismatch({ column, row }, [], { reason: REASON, message })
-            : mismatch;
-    }
-    const message = 'The running balance does not follow';
-    return createRepairMismatch(repair, terms, { reason: REASON, message });
+    // Debit and credit columns have no signs, so a reversed amount is in the wrong one of the two.
+    return operands.length > 1 && repair.column !== balanceColumn && reversesSign(repair)
+        ? createResultMismatch(repair, [], WRONG_COLUMN_FAULT)
+        : createRepairMismatch(repair, terms, BALANCE_FAULT);
 }
 
-/** `steps` are in date order. A misread balance breaks both of its steps, by opposite amounts. */
-function explainSteps(balanceColumn, operands, steps) {
+/** A misread balance breaks the step before it and the step after it, by opposite amounts. */
+function isMisreadBalance(step, nextStep) {
+    return (
+        nextStep?.earlierRow === step.laterRow && Math.abs(step.error + nextStep.error) < EPSILON
+    );
+}
+
+function explainSteps(balanceColumn, relation) {
+    const { steps } = relation;
     const mismatches = [];
     for (let index = 0; index < steps.length; index++) {
-        const { laterRow: row, error } = steps[index];
-        const nextStep = steps[index + 1];
-        if (error === 0) {
-            continue;
-        }
-        if (nextStep?.earlierRow === row && Math.abs(error + nextStep.error) < EPSILON) {
-            const term = {
-                column: balanceColumn,
-                row,
-                impliedValue: balanceColumn.values[row] - error,
-            };
-            const message = 'The running balance does not follow';
-            mismatches.push(createRepairMismatch(term, [term], { reason: REASON, message }));
+        const step = steps[index];
+        if (step.error !== 0 && isMisreadBalance(step, steps[index + 1])) {
+            const term = createTerm(balanceColumn, step.laterRow, -step.error);
+            mismatches.push(createRepairMismatch(term, [term], BALANCE_FAULT));
             index++;
-        } else {
-            mismatches.push(explainStep(balanceColumn, operands, steps[index], steps));
+        } else if (step.error !== 0) {
+            mismatches.push(explainStep(balanceColumn, relation, index));
         }
     }
     return mismatches;
 }
 
+/** Drops the sign repairs of a single amount column that several steps show to be unsigned. */
+function removeUnsignedAmounts(mismatches, operands) {
+    const isSignRepair = ({ column, terms }) =>
+        column === operands[0].column && terms.some(reversesSign);
+    const isUnsigned = operands.length === 1 && mismatches.filter(isSignRepair).length > 1;
+    return isUnsigned ? mismatches.filter((mismatch) => !isSignRepair(mismatch)) : mismatches;
+}
+
 /** Returns the mismatches of `balanceColumn` if it accumulates one or two `precedingColumns`. */
 export function findBalanceMismatches(balanceColumn, precedingColumns, totalRows) {
-    const { values, format } = balanceColumn;
-    const balances = values.map((value, row) => (totalRows.includes(row) ? NaN : value));
-    const balanceRows = balances.map((_, row) => row).filter((row) => balances[row] !== null);
-    if (format.decimalCount === 0 && !balances.some((value) => value >= MIN_EVIDENCE_MAGNITUDE)) {
-        return [];
-    }
-    let best = null;
-    listHypotheses(precedingColumns.slice(-MAX_OPERAND_DISTANCE)).forEach((hypothesis) => {
-        const relation = testHypothesis(balances, balanceRows, hypothesis);
-        if (relation && relation.matchCount > (best?.matchCount ?? 0)) {
-            best = relation;
-        }
-    });
-    if (!best) {
-        return [];
-    }
-    const steps = best.isNewestFirst ? best.steps.reverse() : best.steps;
-    return explainSteps(balanceColumn, best.operands, steps);
+    const relation = findBalanceRelation(balanceColumn, precedingColumns, totalRows);
+    return relation
+        ? removeUnsignedAmounts(explainSteps(balanceColumn, relation), relation.operands)
+        : [];
 }

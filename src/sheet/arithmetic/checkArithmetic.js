@@ -5,25 +5,21 @@ import { checkTotals, selectTotalMismatches } from './totals.js';
 /** Operands are sought among this many numeric columns to the left of a result. */
 const MAX_OPERAND_DISTANCE = 5;
 
-function collectRows(columns, getRows) {
-    return [...new Set(columns.flatMap(getRows))].sort((first, second) => first - second);
-}
-
-/** Returns the rows that any column labels as a total or as a deduction. */
+/** Returns the rows that any column labels as totals or as deductions, in ascending order. */
 function collectLabelledRows(columns) {
+    const labels = columns.flatMap((column) => column.labels);
+    const lastRow = (columns[0]?.cells.length ?? 0) - 1;
+    const selectRows = (predicate) =>
+        [...new Set(labels.filter(predicate).map(({ row }) => row))].sort(
+            (first, second) => first - second,
+        );
     return {
-        totalRows: collectRows(columns, (column) => column.totalRows),
-        deductionRows: collectRows(columns, (column) => column.deductionRows),
-    };
-}
-
-function checkColumn(column, precedingColumns, labelledRows) {
-    return {
-        precedingColumns,
-        rowMismatches: [
-            ...findProductMismatches(column, precedingColumns),
-            ...findBalanceMismatches(column, precedingColumns, labelledRows.totalRows),
-        ],
+        totalRows: selectRows(({ label }) => label !== 'deduction'),
+        certainTotalRows: selectRows(
+            ({ row, label }) =>
+                label === 'total' || (label === 'qualifiedTotal' && row === lastRow),
+        ),
+        deductionRows: selectRows(({ label }) => label === 'deduction'),
     };
 }
 
@@ -31,36 +27,50 @@ function haveSameItems(first, second) {
     return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
+/** Returns `previous` if it was computed from the same `inputs`, or else a new { inputs, result }. */
+function computeIfChanged(previous, inputs, compute) {
+    return previous && haveSameItems(previous.inputs, inputs)
+        ? previous
+        : { inputs, result: compute() };
+}
+
+function checkColumn(column, precedingColumns, labelledRows, previous) {
+    const { totalRows } = labelledRows;
+    return {
+        products: computeIfChanged(previous?.products, precedingColumns, () =>
+            findProductMismatches(column, precedingColumns),
+        ),
+        balances: computeIfChanged(previous?.balances, [...precedingColumns, ...totalRows], () =>
+            findBalanceMismatches(column, precedingColumns, totalRows),
+        ),
+        totals: computeIfChanged(previous?.totals, [JSON.stringify(labelledRows)], () =>
+            checkTotals(column, labelledRows),
+        ),
+    };
+}
+
 /**
- * Returns { mismatches, … } for the analysed `columns`. The other fields let the next call, which
- * passes this result as `previous`, skip each check whose columns are the same objects.
+ * Returns { mismatches, checksByColumn } for the analysed `columns`. Passing the result back as
+ * `previous` skips each check whose columns are the same objects.
  */
 export function checkArithmetic(columns, previous) {
     const labelledRows = collectLabelledRows(columns);
-    const labelKey = JSON.stringify(labelledRows);
-    const reusable = previous?.labelKey === labelKey ? previous : null;
     const numericColumns = columns.filter((column) => column.isNumeric);
-    const rowChecks = new Map();
-    const totalChecks = new Map();
-    numericColumns.forEach((column, index) => {
+    const checks = numericColumns.map((column, index) => {
         const precedingColumns = numericColumns.slice(
             Math.max(0, index - MAX_OPERAND_DISTANCE),
             index,
         );
-        const rowCheck = reusable?.rowChecks.get(column);
-        const isCurrent = rowCheck && haveSameItems(rowCheck.precedingColumns, precedingColumns);
-        rowChecks.set(
-            column,
-            isCurrent ? rowCheck : checkColumn(column, precedingColumns, labelledRows),
-        );
-        totalChecks.set(
-            column,
-            reusable?.totalChecks.get(column) ?? checkTotals(column, labelledRows),
-        );
+        const previousChecks = previous?.checksByColumn.get(column);
+        return checkColumn(column, precedingColumns, labelledRows, previousChecks);
     });
-    const mismatches = [
-        ...[...rowChecks.values()].flatMap((rowCheck) => rowCheck.rowMismatches),
-        ...selectTotalMismatches([...totalChecks.values()].flat()),
-    ];
-    return { mismatches, labelKey, rowChecks, totalChecks };
+    const totalChecks = checks.flatMap(({ totals }) => totals.result);
+    return {
+        mismatches: [
+            ...checks.flatMap(({ products }) => products.result),
+            ...checks.flatMap(({ balances }) => balances.result),
+            ...selectTotalMismatches(totalChecks, labelledRows.certainTotalRows),
+        ],
+        checksByColumn: new Map(numericColumns.map((column, index) => [column, checks[index]])),
+    };
 }

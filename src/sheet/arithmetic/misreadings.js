@@ -6,6 +6,7 @@
  * flagged only because no single misreading explains the difference.
  */
 
+import { findSingleEdit } from '../findSingleEdit.js';
 import { formatNumber } from '../formatNumber.js';
 
 /** Absorbs floating-point error; far below any displayed decimal. */
@@ -13,21 +14,7 @@ export const EPSILON = 1e-6;
 
 /** Lower ranks are likelier. */
 export const MISREADING_RANKS = { lostSign: 0, lostSeparator: 0, similarDigit: 1, otherDigit: 2 };
-const SIMILAR_DIGIT_PAIRS = [
-    '06',
-    '08',
-    '09',
-    '14',
-    '17',
-    '27',
-    '35',
-    '38',
-    '49',
-    '56',
-    '58',
-    '68',
-    '89',
-];
+const SIMILAR_DIGIT_PAIRS = '06 08 09 14 17 27 35 38 49 56 58 68 89'.split(' ');
 /** Among equally likely repairs, a cell stands out if its doubt is this many times the others'. */
 const MIN_DOUBT_RATIO = 2;
 const MAX_LOST_DECIMAL_COUNT = 3;
@@ -38,17 +25,12 @@ export function getUnit(decimalCount) {
 }
 
 function rankDigitMisreading(digits, impliedDigits) {
-    if (digits.length !== impliedDigits.length) {
+    const index = findSingleEdit(digits, impliedDigits);
+    if (index < 0) {
         return null;
     }
-    const pairs = digits
-        .split('')
-        .map((digit, index) => [digit, impliedDigits[index]])
-        .filter(([digit, impliedDigit]) => digit !== impliedDigit);
-    if (pairs.length !== 1) {
-        return null;
-    }
-    const isSimilar = SIMILAR_DIGIT_PAIRS.includes(pairs[0].sort().join(''));
+    const pair = [digits[index], impliedDigits[index]].sort().join('');
+    const isSimilar = digits.length === impliedDigits.length && SIMILAR_DIGIT_PAIRS.includes(pair);
     return isSimilar ? MISREADING_RANKS.similarDigit : MISREADING_RANKS.otherDigit;
 }
 
@@ -100,17 +82,18 @@ export function findLikeliestRepair(terms, maxRank = MISREADING_RANKS.otherDigit
         }
     });
     repairs.sort((first, second) => first.rank - second.rank || second.doubt - first.doubt);
-    const [best, runnerUp] = repairs;
+    const [best = null, runnerUp] = repairs;
     const isTie =
-        runnerUp?.rank === best?.rank && !(best?.doubt > runnerUp?.doubt * MIN_DOUBT_RATIO);
+        runnerUp && runnerUp.rank === best.rank && best.doubt <= runnerUp.doubt * MIN_DOUBT_RATIO;
     return isTie ? null : best;
 }
 
 /** Returns the mismatch that flags `repair`, a term, with its implied value as the suggestion. */
 export function createRepairMismatch(repair, terms, { reason, message }) {
-    const suggestion = formatCellValue(repair, repair.impliedValue, repair.decimalCount);
-    const fault = { reason, message, suggestion };
-    return { column: repair.column, row: repair.row, fault, terms, isRepair: true };
+    const { column, row, impliedValue, decimalCount } = repair;
+    const suggestion =
+        formatCellValue(repair, impliedValue, decimalCount) + column.tokens[row].unitText;
+    return { column, row, fault: { reason, message, suggestion }, terms, isRepair: true };
 }
 
 /** Returns the mismatch that flags `result`. It suggests nothing, since any term may be wrong. */

@@ -10,6 +10,10 @@ import {
 } from './misreadings.js';
 
 const REASON = 'productMismatch';
+const UNREAD_FAULT = {
+    reason: 'unreadMarks',
+    message: 'Not read, but the rest of the row gives its value',
+};
 const MIN_MATCH_SHARE = 2 / 3;
 /** Digits of matching amounts needed before a coincidence such as 2 × 2 = 4 is ruled out. */
 const MIN_EVIDENCE_DIGIT_COUNT = 6;
@@ -17,11 +21,16 @@ const MIN_EVIDENCE_DIGIT_COUNT = 6;
 const MAX_MISMATCH_LEAD = 3;
 
 /** Allows for a rounded amount, and for a price that is shown with fewer decimals than it has. */
-function getTolerance(first, second, amount) {
-    const [quantity, price] =
-        first.decimalCount <= second.decimalCount ? [first, second] : [second, first];
+function isProduct(first, second, amount) {
+    const error = Math.abs(first.value * second.value - amount.value);
+    if (error < EPSILON) {
+        return true;
+    }
+    const price = first.decimalCount > second.decimalCount ? first : second;
+    const quantity = price === first ? second : first;
     const priceError = price.decimalCount > 0 ? getUnit(price.decimalCount) : 0;
-    return (getUnit(amount.decimalCount) + Math.abs(quantity.value) * priceError) / 2 + EPSILON;
+    const tolerance = (getUnit(amount.decimalCount) + Math.abs(quantity.value) * priceError) / 2;
+    return error < tolerance + EPSILON;
 }
 
 function countEvidenceDigits(first, second, amount) {
@@ -43,10 +52,7 @@ function testFactors(firstColumn, secondColumn, amountColumn) {
         if (!first || !second || !amount) {
             continue;
         }
-        if (
-            Math.abs(first.value * second.value - amount.value) <=
-            getTolerance(first, second, amount)
-        ) {
+        if (isProduct(first, second, amount)) {
             matchingRows.push(row);
             if (evidenceDigitCount < MIN_EVIDENCE_DIGIT_COUNT) {
                 evidenceDigitCount += countEvidenceDigits(first, second, amount);
@@ -99,22 +105,14 @@ function explainFailure(factors, amountColumn, row) {
 }
 
 /** Suggests the value of an unread cell, typically a lone digit, from the other two of its row. */
-function findUnreadValues(factors, amountColumn) {
-    const columns = [...factors, amountColumn];
-    return columns.flatMap((column, index) =>
-        column.cells.flatMap((cell, row) => {
-            const isUnread = cell.text === '' && cell.confidence === 0;
-            if (!isUnread || !columns.every((other) => other === column || other.numbers[row])) {
-                return [];
-            }
-            const term = createTerms(factors, amountColumn, row)[index];
-            const roundedValue = Number(term.impliedValue.toFixed(column.format.decimalCount));
-            const message = 'Not read, but the rest of the row gives its value';
-            return Math.abs(roundedValue - term.impliedValue) < EPSILON
-                ? [createRepairMismatch(term, [term], { reason: 'unreadMarks', message })]
-                : [];
-        }),
+function explainUnreadCell(factors, amountColumn, column, row) {
+    const term = createTerms(factors, amountColumn, row).find((item) => item.column === column);
+    const roundedValue = Number(term.impliedValue.toFixed(column.format.decimalCount));
+    const isExact = Math.abs(roundedValue - term.impliedValue) < EPSILON;
+    const hasOtherValues = [...factors, amountColumn].every(
+        (item) => item === column || item.numbers[row],
     );
+    return isExact && hasOtherValues ? [createRepairMismatch(term, [term], UNREAD_FAULT)] : [];
 }
 
 /** Returns the mismatches of `amountColumn` if it is the product of two `precedingColumns`. */
@@ -132,6 +130,10 @@ export function findProductMismatches(amountColumn, precedingColumns) {
         ...failingRows
             .filter((row) => !adjustmentColumns.some((column) => column.values[row]))
             .map((row) => explainFailure(factors, amountColumn, row)),
-        ...findUnreadValues(factors, amountColumn),
+        ...[...factors, amountColumn].flatMap((column) =>
+            column.unreadRows.flatMap((row) =>
+                explainUnreadCell(factors, amountColumn, column, row),
+            ),
+        ),
     ];
 }

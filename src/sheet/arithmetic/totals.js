@@ -1,6 +1,5 @@
 /** Checks the rows that are labelled as totals against the sums of their columns. */
 
-import { getSum } from '../statistics.js';
 import {
     createRepairMismatch,
     createResultMismatch,
@@ -18,14 +17,14 @@ const MIN_ROUNDED_INTEGER = 99;
 const MAX_TOTAL_RATIO = 2;
 
 /**
- * Returns the lists of rows that the total at totalRows[index] may sum, the likeliest first: its
+ * Returns the lists of rows that the total in `totalRow` may sum, the likeliest first: its
  * section, the previous total and what follows it, the subtotals, all items, or the section below.
  */
-function listAddendRows(valueRows, totalRows, index) {
-    const totalRow = totalRows[index];
+function listAddendRows({ itemRows, totalRows }, totalRow) {
+    const index = totalRows.indexOf(totalRow);
     const previousTotalRow = totalRows[index - 1] ?? -1;
     const nextTotalRow = totalRows[index + 1] ?? Infinity;
-    const itemRows = valueRows.filter((row) => !totalRows.includes(row));
+
     const sectionRows = itemRows.filter((row) => row > previousTotalRow && row < totalRow);
     const followingRows = itemRows.filter((row) => row > totalRow && row < nextTotalRow);
     const lists = [sectionRows];
@@ -43,115 +42,136 @@ function listAddendRows(valueRows, totalRows, index) {
     return lists.filter((rows) => rows.length > 0);
 }
 
+function isCount({ value, decimalCount, isPercent }) {
+    return decimalCount === 0 && !isPercent && Math.abs(value) < MIN_ROUNDED_INTEGER;
+}
+
 /** Allows about three standard deviations of the error that rounding each addend causes. */
-function getTolerance({ value, decimalCount }, addendCount) {
-    if (decimalCount === 0 && Math.abs(value) < MIN_ROUNDED_INTEGER) {
+function getTolerance(total, addendCount) {
+    if (isCount(total)) {
         return EPSILON;
     }
     const unitCount = Math.floor(Math.min((addendCount + 1) / 2, Math.sqrt(addendCount + 1)));
-    return unitCount * getUnit(decimalCount) + EPSILON;
+    return unitCount * getUnit(total.decimalCount) + EPSILON;
 }
 
-/** Returns the sums to try for `rows`: as printed, and with unsigned discounts subtracted. */
-function listSums(column, rows, deductionRows) {
-    const addends = rows.map((row) => ({ row, sign: 1 }));
-    const isDeduction = (row) => deductionRows.includes(row) && column.values[row] > 0;
-    const addendLists = rows.some(isDeduction)
-        ? [rows.map((row) => ({ row, sign: isDeduction(row) ? -1 : 1 })), addends]
-        : [addends];
-    return addendLists.map((list) => ({
-        addends: list,
-        value: getSum(list.map(({ row, sign }) => sign * column.values[row])),
-    }));
+/** Returns the sums to try for `rows`: with unsigned discounts subtracted, and as printed. */
+function listSums({ values }, rows, deductionRows) {
+    const sumRows = (addendRows) => addendRows.reduce((sum, row) => sum + values[row], 0);
+    const printedSum = { rows, subtractedRows: [], value: sumRows(rows) };
+    const subtractedRows = deductionRows.filter((row) => values[row] > 0 && rows.includes(row));
+    const value = printedSum.value - 2 * sumRows(subtractedRows);
+    return subtractedRows.length > 0 ? [{ rows, subtractedRows, value }, printedSum] : [printedSum];
 }
 
 function createTerms(column, totalRow, sum) {
     const error = column.values[totalRow] - sum.value;
-    return [
-        { column, row: totalRow, impliedValue: sum.value },
-        ...sum.addends
-            .filter(({ row }) => column.numbers[row])
-            .map(({ row, sign }) => ({
-                column,
-                row,
-                impliedValue: column.values[row] + sign * error,
-            })),
-    ];
+    const createAddendTerm = (row) => ({
+        column,
+        row,
+        impliedValue: column.values[row] + (sum.subtractedRows.includes(row) ? -error : error),
+    });
+    return [{ column, row: totalRow, impliedValue: sum.value }, ...sum.rows.map(createAddendTerm)];
 }
 
-/** Tests whether `total` lies among its addends, as an average or an overall rate does. */
-function isAverageLike(column, total, sum) {
-    const values = sum.addends.map(({ row }) => column.values[row]);
+/** Tests whether the total lies among its addends, as an average or an overall rate does. */
+function isAverageLike(column, totalRow, sum) {
+    const total = column.values[totalRow];
+    const values = sum.rows.map((row) => column.values[row]);
     return total >= Math.min(...values) && total <= Math.max(...values);
+}
+
+/** Returns the mismatch that flags the one misreading that makes `sum` equal the total, or null. */
+function findTotalRepair(column, totalRow, sum, isNearestSum) {
+    // One digit, or with small counts one sign, too easily turns an unrelated figure into a sum.
+    const isAverage = isAverageLike(column, totalRow, sum);
+    if (isAverage && isCount(column.numbers[totalRow])) {
+        return null;
+    }
+    const { otherDigit, lostSign } = MISREADING_RANKS;
+    const terms = createTerms(column, totalRow, sum);
+    const repair = findLikeliestRepair(terms, isNearestSum && !isAverage ? otherDigit : lostSign);
+    const sumText = formatCellValue(terms[0], sum.value);
+    const message = `The column adds up to ${sumText}, but its total is ${column.tokens[totalRow].text}`;
+    return repair && createRepairMismatch(repair, terms, { reason: REASON, message });
+}
+
+/** Returns the mismatch that flags the total itself, or null if it is too far off to be `sum`. */
+function findWrongTotal(column, totalRow, sum) {
+    const ratio = column.values[totalRow] / sum.value;
+    const isNear = ratio > 1 / MAX_TOTAL_RATIO && ratio < MAX_TOTAL_RATIO;
+    if (!isNear || isAverageLike(column, totalRow, sum)) {
+        return null;
+    }
+    const terms = createTerms(column, totalRow, sum);
+    const message = `The column adds up to ${formatCellValue(terms[0], sum.value)}`;
+    return createResultMismatch(terms[0], terms, { reason: REASON, message });
 }
 
 /** Returns the mismatch for a total that equals none of `sums`, or null if it is not a sum. */
 function explainTotal(column, totalRow, sums) {
-    const total = column.values[totalRow];
-    for (const sum of sums) {
-        const terms = createTerms(column, totalRow, sum);
-        const maxRank = isAverageLike(column, total, sum) ? MISREADING_RANKS.lostSign : undefined;
-        const repair = findLikeliestRepair(terms, maxRank);
-        if (repair) {
-            const sumText = formatCellValue(terms[0], sum.value);
-            const totalText = column.tokens[totalRow].text;
-            const message = `The column adds up to ${sumText}, but its total is ${totalText}`;
-            return createRepairMismatch(repair, terms, { reason: REASON, message });
-        }
-    }
-    const getDistance = (sum) => Math.abs(sum.value - total);
+    const getDistance = (sum) => Math.abs(sum.value - column.values[totalRow]);
     const nearestSum = sums.reduce((best, sum) =>
         getDistance(sum) < getDistance(best) ? sum : best,
     );
-    const ratio = total / nearestSum.value;
-    const isNear = ratio > 1 / MAX_TOTAL_RATIO && ratio < MAX_TOTAL_RATIO;
-    if (!isNear || isAverageLike(column, total, nearestSum)) {
+    const repairs = sums.map((sum) => findTotalRepair(column, totalRow, sum, sum === nearestSum));
+    return repairs.find(Boolean) ?? findWrongTotal(column, totalRow, nearestSum);
+}
+
+function checkTotal(column, totalRow, sums) {
+    const total = column.numbers[totalRow];
+    if (Number.isNaN(column.values[totalRow]) || sums.some((sum) => Number.isNaN(sum.value))) {
         return null;
     }
-    const terms = createTerms(column, totalRow, nearestSum);
-    const message = `The column adds up to ${formatCellValue(terms[0], nearestSum.value)}`;
-    return createResultMismatch(terms[0], terms, { reason: REASON, message });
+    if (
+        sums.some(
+            (sum) => Math.abs(sum.value - total.value) <= getTolerance(total, sum.rows.length),
+        )
+    ) {
+        return { totalRow, mismatch: null };
+    }
+    const realSums = sums.filter((sum) => sum.rows.length > 1);
+    const mismatch = realSums.length > 0 ? explainTotal(column, totalRow, realSums) : null;
+    return mismatch && { totalRow, mismatch };
 }
 
 /**
  * Returns { totalRow, mismatch } for each total of `column` that can be checked and looks like a
  * sum; `mismatch` is null where the total holds.
  */
-export function checkTotals(column, { totalRows: labelledRows, deductionRows }) {
-    const valueRows = column.values
-        .map((_, row) => row)
-        .filter((row) => column.values[row] !== null);
-    const totalRows = labelledRows.filter((row) => column.values[row] !== null);
-    return totalRows.flatMap((totalRow, index) => {
-        const total = column.values[totalRow];
-        const sums = listAddendRows(valueRows, totalRows, index).flatMap((rows) =>
-            listSums(column, rows, deductionRows),
-        );
-        if (Number.isNaN(total) || sums.some((sum) => Number.isNaN(sum.value))) {
-            return [];
-        }
-        const isMatch = (sum) =>
-            Math.abs(sum.value - total) <=
-            getTolerance(column.numbers[totalRow], sum.addends.length);
-        if (sums.some(isMatch)) {
-            return [{ totalRow, mismatch: null }];
-        }
-        const realSums = sums.filter((sum) => sum.addends.length > 1);
-        const mismatch = realSums.length > 0 && explainTotal(column, totalRow, realSums);
-        return mismatch ? [{ totalRow, mismatch }] : [];
-    });
+export function checkTotals(column, { totalRows, certainTotalRows, deductionRows }) {
+    const { values } = column;
+    const hasValue = (row) => values[row] !== null;
+    const valueRows = totalRows.length > 0 ? values.map((_, row) => row).filter(hasValue) : [];
+    // A qualified label such as "Total Energies" may be an item's name, so both readings are tried.
+    const totalRowSets =
+        certainTotalRows.length < totalRows.length ? [totalRows, certainTotalRows] : [totalRows];
+    const layouts = totalRowSets.map((rows) => ({
+        totalRows: rows.filter(hasValue),
+        itemRows: valueRows.filter((row) => !rows.includes(row)),
+    }));
+    const listAllSums = (totalRow) =>
+        layouts
+            .filter((layout) => layout.totalRows.includes(totalRow))
+            .flatMap((layout) => listAddendRows(layout, totalRow))
+            .flatMap((rows) => listSums(column, rows, deductionRows));
+    return layouts[0].totalRows
+        .map((totalRow) => checkTotal(column, totalRow, listAllSums(totalRow)))
+        .filter(Boolean);
 }
 
 /**
- * Returns the mismatches of `checks`, the checkTotals results of all columns. A total that fails in
- * most columns sums other rows than the ones tried, as in a table with "of which" rows.
+ * Returns the mismatches of `checks`, the checkTotals results of all columns, in rows that are meant
+ * to be sums: the row holds in as many columns as it fails, or it fails in just one more and is
+ * among `certainRows`. A row that fails widely sums other rows, as with "of which" items.
  */
-export function selectTotalMismatches(checks) {
+export function selectTotalMismatches(checks, certainRows) {
     const failureLeads = new Map();
     checks.forEach(({ totalRow, mismatch }) => {
         failureLeads.set(totalRow, (failureLeads.get(totalRow) ?? 0) + (mismatch ? 1 : -1));
     });
+    const isMeant = (row) => failureLeads.get(row) <= (certainRows.includes(row) ? 1 : 0);
     return checks
-        .filter(({ totalRow, mismatch }) => mismatch && failureLeads.get(totalRow) <= 1)
+        .filter(({ totalRow, mismatch }) => mismatch && isMeant(totalRow))
         .map(({ mismatch }) => mismatch);
 }

@@ -3,38 +3,46 @@ import { describeColumn } from './describeColumn.js';
 import { findNonNumberFaults } from './nonNumberFaults.js';
 import { findShapeFaults } from './shapeFaults.js';
 import { findSpellingFaults } from './spellingFaults.js';
+import { findCurrencyFaults, findGramFaults } from './symbolFaults.js';
 
-function findPatternFaults(column) {
-    if (!column.isNumeric) {
-        return [...findShapeFaults(column), ...findSpellingFaults(column)];
-    }
+/** The number rules see a value without its column's unit, so their suggestions lack it. */
+function appendUnit(tokens, { row, fault }) {
+    const suggestion = fault.suggestion && fault.suggestion + tokens[row].unitText;
+    return { row, fault: { ...fault, suggestion } };
+}
+
+function findNumberFaults(column) {
     const isCodeColumn = column.numbers.some((number) => number?.hasLeadingZero);
     return [
         ...findNonNumberFaults(column),
         ...findDecimalFaults(column),
+        ...findCurrencyFaults(column),
         ...(isCodeColumn ? findShapeFaults(column) : []),
-    ];
+    ].map((entry) => appendUnit(column.tokens, entry));
+}
+
+function findWordFaults(column) {
+    return [...findShapeFaults(column), ...findSpellingFaults(column)];
 }
 
 /**
  * Returns describeColumn's result with `faults`, the { row, fault } pairs that the column shows by
- * itself, most specific first, and the `totalRows` and `deductionRows` that it labels.
+ * itself, most specific first, and `labels`, the { row, label } pairs of its totals and deductions.
  */
 export function analyseColumn(cells, hasHeader, previousColumn) {
     const column = describeColumn(cells, hasHeader, previousColumn);
-    const faults = findPatternFaults(column);
-    const totalRows = [];
-    const deductionRows = [];
-    column.tokens.forEach(({ fault, isTotalLabel, isDeductionLabel }, row) => {
+    const faults = [
+        ...(column.hasUnits ? findGramFaults(column) : []),
+        ...(column.isNumeric ? findNumberFaults(column) : findWordFaults(column)),
+    ];
+    const labels = [];
+    column.tokens.forEach(({ fault, label }, row) => {
         if (fault) {
             faults.push({ row, fault });
         }
-        if (isTotalLabel && row >= column.firstValueRow) {
-            totalRows.push(row);
-        }
-        if (isDeductionLabel) {
-            deductionRows.push(row);
+        if (label && row >= column.firstValueRow) {
+            labels.push({ row, label });
         }
     });
-    return { ...column, faults, totalRows, deductionRows };
+    return { ...column, faults, labels };
 }

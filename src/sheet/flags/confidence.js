@@ -1,13 +1,16 @@
 import { CONFIDENCE_THRESHOLDS } from '../limits.js';
+import { LETTERS } from './lookalikes.js';
 
 /**
  * Recognisers differ in scale, so a cell is also doubtful when its doubt (1 - confidence) is
- * `factor` times the sheet's median doubt and at least `minDoubt`.
+ * `factor` times the sheet's median doubt and reaches a minimum. The minimum is lower for words:
+ * one wrong letter barely moves a word's score, and no other rule can check it.
  */
 const OUTLIER_RULES = {
-    medium: { factor: 4, minDoubt: 0.05 },
-    high: { factor: 3, minDoubt: 0.03 },
+    medium: { factor: 4, minWordDoubt: 0.04, minFigureDoubt: 0.15 },
+    high: { factor: 3, minWordDoubt: 0.02, minFigureDoubt: 0.05 },
 };
+const WORD = new RegExp(`[${LETTERS}]{2}`);
 /** Vision reports three confidence levels, and correct text often has the middle one. */
 const MIN_LEVEL_COUNT = 6;
 const BIN_COUNT = 1000;
@@ -41,15 +44,30 @@ function getMedianConfidence(rows) {
     return levelCount >= MIN_LEVEL_COUNT ? medianBin / BIN_COUNT : null;
 }
 
-/** Returns, for each threshold name, the confidence below which a cell of `rows` is flagged. */
+function getCutoff(threshold, median) {
+    const fixedCutoff = CONFIDENCE_THRESHOLDS[threshold];
+    const rule = OUTLIER_RULES[threshold];
+    if (!rule || median === null) {
+        return { word: fixedCutoff, figure: fixedCutoff };
+    }
+    const raiseCutoff = (minDoubt) =>
+        Math.max(fixedCutoff, 1 - Math.max(minDoubt, rule.factor * (1 - median)));
+    return { word: raiseCutoff(rule.minWordDoubt), figure: raiseCutoff(rule.minFigureDoubt) };
+}
+
+/** Returns, for each threshold name, the { word, figure } confidences below which to flag. */
 export function getConfidenceCutoffs(rows) {
     const median = getMedianConfidence(rows);
-    const cutoffs = { ...CONFIDENCE_THRESHOLDS };
-    if (median !== null) {
-        Object.entries(OUTLIER_RULES).forEach(([threshold, { factor, minDoubt }]) => {
-            const outlierCutoff = 1 - Math.max(minDoubt, factor * (1 - median));
-            cutoffs[threshold] = Math.max(cutoffs[threshold], outlierCutoff);
-        });
+    return {
+        low: getCutoff('low', median),
+        medium: getCutoff('medium', median),
+        high: getCutoff('high', median),
+    };
+}
+
+export function hasLowConfidence({ text, confidence }, cutoff) {
+    if (confidence === null || confidence >= cutoff.word) {
+        return false;
     }
-    return cutoffs;
+    return confidence < cutoff.figure || WORD.test(text);
 }

@@ -8,6 +8,8 @@ const MIN_REGULAR_COUNT = 3;
 const MIN_REGULAR_SHARE = 0.75;
 /** With this many regular numbers, a single exception is suspect whatever its size. */
 const MIN_UNANIMOUS_COUNT = 5;
+/** Several integers may be values whose trailing zeros are not printed, so they get more range. */
+const MIXED_RANGE_FACTOR = 2;
 const SEPARATOR_NAMES = { '.': 'point', ',': 'comma' };
 
 function rewriteNumber(value, number, format) {
@@ -33,7 +35,7 @@ function findSwappedSeparator(token, format) {
 }
 
 /** Finds "1865" among "7.40" and "12.00", but not a round "12" or a "100" that ends percentages. */
-function findLostSeparator(number, format, { median, maximum, isUnanimous }) {
+function findLostSeparator(number, format, { median, upperBound, isUnanimous }) {
     const scale = 10 ** format.decimalCount;
     const magnitude = Math.abs(number.value);
     const hasEnoughDigits = magnitude >= scale || number.hasLeadingZero;
@@ -41,7 +43,7 @@ function findLostSeparator(number, format, { median, maximum, isUnanimous }) {
         return null;
     }
     const isCloserWhenRepaired = magnitude > median * Math.sqrt(scale);
-    const isOutOfRange = magnitude > maximum && isCloserWhenRepaired && magnitude !== 100;
+    const isOutOfRange = magnitude > upperBound && isCloserWhenRepaired && magnitude !== 100;
     const isSuspect = isOutOfRange || number.hasLeadingZero || (isUnanimous && scale > 10);
     if (!isSuspect) {
         return null;
@@ -72,7 +74,7 @@ export function findDecimalFaults({ tokens, numbers, format }) {
     }
     const regularValues = {
         median: getMedian(magnitudes),
-        maximum: Math.max(...magnitudes),
+        upperBound: Math.max(...magnitudes) * (irregularRows.length > 1 ? MIXED_RANGE_FACTOR : 1),
         isUnanimous: irregularRows.length === 1 && magnitudes.length >= MIN_UNANIMOUS_COUNT,
     };
     return irregularRows

@@ -1,11 +1,11 @@
 import { chooseDecimalSeparator, selectNumber } from '../numbers.js';
 import { findMode } from '../statistics.js';
-import { parseCellText } from './parseCellText.js';
+import { isNumberLike, isValueToken, parseCellText } from './parseCellText.js';
 
 const YEAR = /^(?:19|20)\d\d$/;
 const MAX_HEADING_ROW_COUNT = 4;
-
-const isNumberLike = (token) => token.kind === 'number' || token.repairedText !== null;
+const MIN_UNIT_COUNT = 2;
+const MIN_UNIT_SHARE = 0.6;
 
 /** Parses each cell's text, reusing the tokens of `previousColumn`, where there is one. */
 function parseTexts(cells, previousColumn) {
@@ -17,6 +17,17 @@ function parseTexts(cells, previousColumn) {
         return token;
     });
     return { tokens, tokensByText };
+}
+
+/** Replaces "12 kg" by its number where most values of the column have that unit. */
+function removeCommonUnit(tokens, hasHeader) {
+    const valueTokens = tokens.slice(hasHeader ? 1 : 0).filter(isValueToken);
+    const getUnit = (token) => token.measure?.unitText.trim();
+    const { value: unit, count } = findMode(valueTokens.map(getUnit).filter(Boolean));
+    const isCommon = count >= Math.max(MIN_UNIT_COUNT, valueTokens.length * MIN_UNIT_SHARE);
+    return isCommon
+        ? tokens.map((token) => (getUnit(token) === unit ? token.measure : token))
+        : tokens;
 }
 
 /** Returns the row of the first value: titles and header rows, a year among them, come before. */
@@ -32,7 +43,7 @@ function findFirstValueRow(tokens, hasHeader) {
 }
 
 function isNumericColumn(bodyTokens, numberTokens) {
-    const valueTokens = bodyTokens.filter(({ kind }) => kind === 'number' || kind === 'text');
+    const valueTokens = bodyTokens.filter(isValueToken);
     return (
         numberTokens.length >= valueTokens.length / 3 &&
         valueTokens.filter(isNumberLike).length > valueTokens.length / 2
@@ -66,29 +77,37 @@ function describeFormat(tokens, numbers, decimalSeparator) {
     };
 }
 
+/** Unlike hasUnreadMarks, ignores `reviewed`: confirming a cell must not start a check. */
+function isUnread(cell) {
+    return cell.text === '' && cell.confidence === 0;
+}
+
 /** Returns the cell's term in a sum: null if it has none, NaN if it has one that is unknown. */
 function getValue(cell, token, number) {
     if (number) {
         return number.comparator ? NaN : number.value;
     }
-    const isUnread = cell.text === '' && cell.confidence === 0;
-    return isUnread || isNumberLike(token) || token.shape !== null ? NaN : null;
+    return isUnread(cell) || isNumberLike(token) || token.shape !== null ? NaN : null;
 }
 
 /**
- * Returns what the flag rules know of a column. `tokens`, `numbers` and `values` are indexed by row;
- * the last two, like `format`, are null unless `isNumeric`.
+ * Returns what the flag rules know of a column. `tokens`, `numbers` and `values` are indexed by
+ * row. `numbers`, `values`, `unreadRows` and `format` are null unless `isNumeric`.
  */
 export function describeColumn(cells, hasHeader, previousColumn) {
-    const { tokens, tokensByText } = parseTexts(cells, previousColumn);
+    const { tokens: parsedTokens, tokensByText } = parseTexts(cells, previousColumn);
+    const hasUnits = parsedTokens.some((token) => token.measure);
+    const tokens = hasUnits ? removeCommonUnit(parsedTokens, hasHeader) : parsedTokens;
     const column = {
         cells,
         tokens,
         tokensByText,
+        hasUnits,
         isNumeric: false,
         firstValueRow: hasHeader ? 1 : 0,
         numbers: null,
         values: null,
+        unreadRows: null,
         format: null,
     };
     const firstValueRow = findFirstValueRow(tokens, hasHeader);
@@ -116,6 +135,7 @@ export function describeColumn(cells, hasHeader, previousColumn) {
         values: cells.map((cell, row) =>
             isHeading(row) ? null : getValue(cell, tokens[row], numbers[row]),
         ),
+        unreadRows: cells.map((_, row) => row).filter((row) => isUnread(cells[row])),
         format: describeFormat(tokens, numbers, decimalSeparator),
     };
 }

@@ -4,6 +4,7 @@ import { formatNumber } from '../formatNumber.js';
 import { parseNumber } from '../numbers.js';
 import { countOccurrences } from '../statistics.js';
 import { LETTERS } from './lookalikes.js';
+import { isValueToken } from './parseCellText.js';
 
 const LETTER = new RegExp(`[${LETTERS}]`);
 /** A number followed by a footnote mark, a remark in brackets or a unit. */
@@ -21,20 +22,18 @@ function describeLookalike({ text, repairedText }) {
         : `A “${character}” in a column of numbers`;
 }
 
-/** Rewrites "1.204.50" or "7 40" with the column's separators, if its digit groups allow it. */
+/** Rewrites "1.204.50", "1,20450" or "7 40" with the column's separators, if its digit groups allow it. */
 function repairSeparators(text, format) {
     const match = DIGITS_AND_SEPARATORS.exec(text);
-    const groups = match?.[2].match(/\d+/g) ?? [];
-    const fraction = format.decimalCount > 0 ? groups.pop() : '';
-    const isRepairable =
-        groups.length > 0 &&
-        fraction.length === format.decimalCount &&
-        groups.slice(1).every((group) => group.length === 3);
-    if (!isRepairable) {
+    const fractionPattern = format.decimalCount > 0 ? `\\D*(\\d{${format.decimalCount}})` : '()';
+    const groups =
+        match && new RegExp(`^(\\d+(?:\\D+\\d{3})*)${fractionPattern}\\D*$`).exec(match[2]);
+    if (!groups) {
         return null;
     }
+    const value = Number(`${groups[1].replace(/\D/g, '')}.${groups[2]}`);
     const bareFormat = { ...format, prefix: match[1], suffix: match[3], isPercent: false };
-    const repairedText = formatNumber(Number(`${groups.join('')}.${fraction}`), bareFormat);
+    const repairedText = formatNumber(value, bareFormat);
     return parseNumber(repairedText, format.decimalSeparator) ? repairedText : null;
 }
 
@@ -100,8 +99,8 @@ function findLetterConventions(texts, valueCount) {
 /** Returns { row, fault } for each cell of a numeric `column` that looks like a misread number. */
 export function findNonNumberFaults({ tokens, numbers, format, firstValueRow }) {
     const rows = [];
-    tokens.forEach(({ kind }, row) => {
-        if (row >= firstValueRow && !numbers[row] && (kind === 'text' || kind === 'number')) {
+    tokens.forEach((token, row) => {
+        if (row >= firstValueRow && !numbers[row] && isValueToken(token)) {
             rows.push(row);
         }
     });

@@ -1,14 +1,16 @@
 /** Faults in columns of codes, dates and times, whose values share one shape such as AA9999. */
 
-import { findMode } from '../statistics.js';
+import { findSingleEdit } from '../findSingleEdit.js';
+import { countOccurrences, findMode } from '../statistics.js';
 import { areLookalikes, DIGIT_BY_LOOKALIKE } from './lookalikes.js';
-import { getTokenShape } from './parseCellText.js';
+import { getTokenShape, isValueToken } from './parseCellText.js';
 
 const MIN_REGULAR_COUNT = 3;
 const MIN_REGULAR_SHARE = 0.7;
 const MAX_DIFFERENCE_COUNT = 2;
 /** Shorter codes, such as shelves A1 and B12, vary in length on purpose. */
 const MIN_FIXED_LENGTH = 5;
+const MIN_FIXED_RUN_LENGTH = 4;
 const SEPARATOR = /[.,:;/\s-]/;
 
 /** Returns the character that `character` stands for where the shape has `symbol`, or null. */
@@ -31,35 +33,35 @@ function repairText(text, differingIndices, regularShape, regularTexts) {
     return characters.includes(null) ? null : characters.join('');
 }
 
-/** Folds runs that vary in length on purpose: words, and the day in "9/3/2026". */
+/** Folds the runs that vary in length on purpose: words, short numbers, and measured values. */
 function foldShape(shape) {
+    const isMeasurement = /[%(]/.test(shape);
     return shape
         .replace(/A+/g, 'A')
-        .replace(/9+/g, (run) => (run.length <= 3 ? '9' : run))
+        .replace(/9+/g, (run) => (run.length < MIN_FIXED_RUN_LENGTH || isMeasurement ? '9' : run))
         .replace(/\s/g, '');
 }
 
-function findFault(text, shape, regularShape, regularTexts) {
-    const createFault = (suggestion) => ({
-        reason: 'wrongShape',
-        message: `Not in the same form as the others, such as ${regularTexts[0]}`,
-        suggestion,
-    });
+function findFault({ text, shape }, { regularShape, regularTexts, shapeCounts }) {
     if (foldShape(shape) === foldShape(regularShape)) {
         return null;
     }
+    const message = `Not in the same form as the others, such as ${regularTexts[0]}`;
+    const fault = { reason: 'wrongShape', message, suggestion: null };
     if (shape.length !== regularShape.length) {
-        const isNearMiss =
-            Math.abs(shape.length - regularShape.length) === 1 &&
-            regularShape.length >= MIN_FIXED_LENGTH;
-        return isNearMiss ? createFault(null) : null;
+        // A second length that recurs belongs to the column, as with SK-683 beside SK-5448.
+        const isOneOff = shapeCounts.get(shape) === 1 && findSingleEdit(shape, regularShape) >= 0;
+        return isOneOff && regularShape.length >= MIN_FIXED_LENGTH ? fault : null;
     }
-    const differingIndices = shape
+    const indices = shape
         .split('')
         .flatMap((symbol, index) => (symbol === regularShape[index] ? [] : [index]));
-    return differingIndices.length <= MAX_DIFFERENCE_COUNT
-        ? createFault(repairText(text, differingIndices, regularShape, regularTexts))
-        : null;
+    const suggestion = repairText(text, indices, regularShape, regularTexts);
+    const isAlphanumeric = indices.every((index) =>
+        /[A9]{2}/.test(shape[index] + regularShape[index]),
+    );
+    const maxDifferenceCount = isAlphanumeric || suggestion ? MAX_DIFFERENCE_COUNT : 1;
+    return indices.length <= maxDifferenceCount ? { ...fault, suggestion } : null;
 }
 
 /** Returns { row, fault } for each value of `column` that narrowly misses the common shape. */
@@ -67,7 +69,7 @@ export function findShapeFaults({ tokens, firstValueRow }) {
     const entries = [];
     let valueCount = 0;
     tokens.forEach((token, row) => {
-        if (row >= firstValueRow && (token.kind === 'text' || token.kind === 'number')) {
+        if (row >= firstValueRow && isValueToken(token)) {
             valueCount++;
             const shape = getTokenShape(token);
             if (shape) {
@@ -75,18 +77,17 @@ export function findShapeFaults({ tokens, firstValueRow }) {
             }
         }
     });
-    const { value: regularShape, count } = findMode(entries.map(({ shape }) => shape));
+    const shapes = entries.map(({ shape }) => shape);
+    const { value: regularShape, count } = findMode(shapes);
     if (count < MIN_REGULAR_COUNT || count < valueCount * MIN_REGULAR_SHARE) {
         return [];
     }
     const regularTexts = entries
         .filter(({ shape }) => shape === regularShape)
         .map(({ text }) => text);
+    const pattern = { regularShape, regularTexts, shapeCounts: countOccurrences(shapes) };
     return entries
         .filter(({ shape }) => shape !== regularShape)
-        .map(({ row, text, shape }) => ({
-            row,
-            fault: findFault(text, shape, regularShape, regularTexts),
-        }))
+        .map((entry) => ({ row: entry.row, fault: findFault(entry, pattern) }))
         .filter(({ fault }) => fault);
 }

@@ -1,5 +1,6 @@
 /** Faults in words, judged against the other words of their column. */
 
+import { findSingleEdit } from '../findSingleEdit.js';
 import { countOccurrences } from '../statistics.js';
 import { areLookalikes, LETTERS } from './lookalikes.js';
 
@@ -8,9 +9,7 @@ const MAX_REPEATED_VALUE_COUNT = 20;
 /** One differing letter in a shorter word is usually meant: "Group A", "Jun" and "Jul". */
 const MIN_WORD_LENGTH = 5;
 const LONG_WORD = new RegExp(`^[${LETTERS}]{${MIN_WORD_LENGTH},}$`);
-const MIN_CAPITALISED_COUNT = 4;
-const MIN_CAPITALISED_SHARE = 0.8;
-const CAPITAL_BY_LOOKALIKE = { l: 'I', 0: 'O' };
+const MIN_CAPITALISED_COUNT = 5;
 
 function getWordAt(text, index) {
     const end = text.indexOf(' ', index);
@@ -19,23 +18,16 @@ function getWordAt(text, index) {
 
 /** Tests whether `text` is `repeatedText` with one character misread, lost or added. */
 function isMisspelling(text, repeatedText) {
-    const lengthDifference = text.length - repeatedText.length;
-    if (Math.abs(lengthDifference) > 1) {
+    const index = findSingleEdit(text, repeatedText);
+    if (index < 0) {
         return false;
     }
-    let index = 0;
-    while (text[index] === repeatedText[index]) {
-        index++;
-    }
-    const remainder = text.slice(lengthDifference < 0 ? index : index + 1);
-    if (remainder !== repeatedText.slice(lengthDifference > 0 ? index : index + 1)) {
-        return false;
-    }
-    if (lengthDifference === 0 && areLookalikes(text[index], repeatedText[index])) {
+    if (text.length === repeatedText.length && areLookalikes(text[index], repeatedText[index])) {
         return true;
     }
     // A difference at the very end is a plural or a numbered variant.
-    return remainder !== '' && LONG_WORD.test(getWordAt(repeatedText, index));
+    const isAtEnd = index === Math.max(text.length, repeatedText.length) - 1;
+    return !isAtEnd && LONG_WORD.test(getWordAt(repeatedText, index));
 }
 
 function findNearDuplicate(text, repeatedTexts) {
@@ -47,15 +39,11 @@ function findNearDuplicate(text, repeatedTexts) {
 
 /** Finds "lowa" among capitalised names. */
 function findMisreadCapital(text) {
-    const capital = CAPITAL_BY_LOOKALIKE[text[0]];
-    if (!capital || !/^.[a-z]{2}/.test(text)) {
+    if (!/^l[a-z]{3}/.test(text)) {
         return null;
     }
-    return {
-        reason: 'misreadLetter',
-        message: 'The other rows start with a capital letter',
-        suggestion: capital + text.slice(1),
-    };
+    const message = 'The other rows start with a capital letter';
+    return { reason: 'misreadLetter', message, suggestion: `I${text.slice(1)}` };
 }
 
 /** Returns { row, fault } for each text of `column` that is spelt unlike the other rows. */
@@ -67,9 +55,8 @@ export function findSpellingFaults({ tokens, firstValueRow }) {
     const repeatedTexts = [...counts.keys()]
         .filter((text) => counts.get(text) >= MIN_REPEAT_COUNT)
         .slice(0, MAX_REPEATED_VALUE_COUNT);
-    const capitalisedCount = texts.filter((text) => text[0] >= 'A' && text[0] <= 'Z').length;
-    const isCapitalised =
-        capitalisedCount >= Math.max(MIN_CAPITALISED_COUNT, texts.length * MIN_CAPITALISED_SHARE);
+    const lowerCaseCount = texts.filter((text) => text[0] >= 'a' && text[0] <= 'z').length;
+    const isCapitalised = lowerCaseCount === 1 && texts.length > MIN_CAPITALISED_COUNT;
 
     const faults = [];
     tokens.forEach(({ kind, text }, row) => {

@@ -1,0 +1,101 @@
+/**
+ * Finds how a running balance derives from the columns before it.
+ *
+ * Operand: { column, sign }, a column of amounts and how they move the balance.
+ * Step: { earlierRow, laterRow, error }, two consecutive balances, and the amount by which the
+ * later one exceeds what the transactions between them give.
+ */
+
+import { EPSILON } from './misreadings.js';
+
+const MAX_OPERAND_DISTANCE = 3;
+const REQUIRED_EVIDENCE = { matchCount: 2, matchShare: 0.5 };
+/** Small integers, such as marks out of five, often match by coincidence. */
+const REQUIRED_SMALL_INTEGER_EVIDENCE = { matchCount: 5, matchShare: 0.8 };
+const MAX_SMALL_INTEGER = 100;
+/** A hypothesis is rejected once its mismatches outnumber its matches by this many. */
+const MAX_MISMATCH_LEAD = 3;
+/** Debit then credit, credit then debit, and debits that are printed with their minus sign. */
+const SIGN_PAIRS = [
+    [-1, 1],
+    [1, -1],
+    [1, 1],
+];
+
+function listOperandSets(columns) {
+    const operandSets = [];
+    columns.forEach((column, index) => {
+        operandSets.push([{ column, sign: 1 }], [{ column, sign: -1 }]);
+        columns.slice(index + 1).forEach((otherColumn) => {
+            SIGN_PAIRS.forEach((signs) => {
+                operandSets.push([
+                    { column, sign: signs[0] },
+                    { column: otherColumn, sign: signs[1] },
+                ]);
+            });
+        });
+    });
+    return operandSets;
+}
+
+/** Sums the transactions after `earlierRow`, up to and including `laterRow`. */
+function sumTransactions(operands, earlierRow, laterRow) {
+    const direction = laterRow > earlierRow ? 1 : -1;
+    let sum = 0;
+    for (let row = laterRow; row !== earlierRow; row -= direction) {
+        for (let index = 0; index < operands.length; index++) {
+            sum += operands[index].sign * (operands[index].column.values[row] ?? 0);
+        }
+    }
+    return sum;
+}
+
+/** Computes the steps with `balanceRows` as the date order; returns null once too many fail. */
+function testHypothesis(balances, balanceRows, operands) {
+    const steps = [];
+    let matchCount = 0;
+    for (let index = 1; index < balanceRows.length; index++) {
+        const earlierRow = balanceRows[index - 1];
+        const laterRow = balanceRows[index];
+        const change = sumTransactions(operands, earlierRow, laterRow);
+        const error = balances[laterRow] - balances[earlierRow] - change;
+        const isMatch = Math.abs(error) < EPSILON;
+        // An unknown value gives NaN; a balance that is only carried forward proves nothing.
+        if (Number.isNaN(error) || (isMatch && change === 0)) {
+            continue;
+        }
+        steps.push({ earlierRow, laterRow, error: isMatch ? 0 : error });
+        matchCount += isMatch ? 1 : 0;
+        if (steps.length - 2 * matchCount >= MAX_MISMATCH_LEAD) {
+            return null;
+        }
+    }
+    return { operands, steps, matchCount };
+}
+
+function isMeant({ steps, matchCount }, { values, format }) {
+    const hasSmallIntegers =
+        format.decimalCount === 0 && !values.some((value) => Math.abs(value) > MAX_SMALL_INTEGER);
+    const required = hasSmallIntegers ? REQUIRED_SMALL_INTEGER_EVIDENCE : REQUIRED_EVIDENCE;
+    return matchCount >= Math.max(required.matchCount, steps.length * required.matchShare);
+}
+
+/** Returns { operands, steps }, with `steps` in date order, or null if nothing is accumulated. */
+export function findBalanceRelation(balanceColumn, precedingColumns, totalRows) {
+    const balances = balanceColumn.values.slice();
+    totalRows.forEach((row) => {
+        balances[row] = NaN;
+    });
+    const oldestFirstRows = balances.map((_, row) => row).filter((row) => balances[row] !== null);
+    const dateOrders = [oldestFirstRows, oldestFirstRows.slice().reverse()];
+    let best = null;
+    listOperandSets(precedingColumns.slice(-MAX_OPERAND_DISTANCE)).forEach((operands) => {
+        dateOrders.forEach((balanceRows) => {
+            const relation = testHypothesis(balances, balanceRows, operands);
+            if (relation && relation.matchCount > (best?.matchCount ?? 0)) {
+                best = relation;
+            }
+        });
+    });
+    return best && isMeant(best, balanceColumn) ? best : null;
+}
