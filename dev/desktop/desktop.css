@@ -102,6 +102,7 @@
     padding: 5px 4px;
     border-radius: 7px;
     font-size: 13px;
+    white-space: nowrap;
 }
 
 .choice-row button:hover {

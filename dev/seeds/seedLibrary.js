@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { keyValueStore } from '../../src/api/keyValueStore.js';
 import { system } from '../../src/api/system.js';
 import { analyseTable, countFlags } from '../../src/sheet/analyseTable.js';
+import { getSheetKey } from '../../src/storage/format.js';
 import { createRecordStore } from '../../src/storage/recordStore.js';
 import { patchSheetRecord } from '../../src/storage/sheetRecord.js';
 import { createSheetRepository } from '../../src/storage/sheetRepository.js';
@@ -51,5 +52,8 @@ export async function seedLibrary(seedName, files) {
     for (const scan of SEEDS[seedName].createScans()) {
         const sheet = await storeScan(repository, scan);
         await backdateSheet(sheet.id, scan);
+        if (scan.isDamaged) {
+            await keyValueStore.setItem(getSheetKey(sheet.id), 'not JSON');
+        }
     }
 }

@@ -53,12 +53,17 @@ function createLongTextLibrary() {
 
 /**
  * The values of the `seed` URL parameter. A scan is { title, ageInDays, sampleIds?, rows?,
- * isExported? }: without `sampleIds` it has no photo, and without `rows` it has failed.
+ * isExported?, isDamaged? }: without `sampleIds` it has no photo, and without `rows` it has failed.
  */
 export const SEEDS = {
     empty: { label: 'Empty', createScans: () => [] },
-    library: { label: 'Five scans', createScans: createLibrary },
-    'long-text': { label: 'Long titles', createScans: createLongTextLibrary },
+    library: { label: 'Five', createScans: createLibrary },
+    'long-text': { label: 'Long text', createScans: createLongTextLibrary },
+    damaged: {
+        label: 'Damaged',
+        createScans: () =>
+            createLibrary().map((scan, index) => ({ ...scan, isDamaged: index === 1 })),
+    },
     large: {
         label: '200 × 50',
         createScans: () => [
