@@ -99,7 +99,7 @@ export function encodeCells(rows) {
 /** Returns the Cell[][] in `json`. Throws READ_FAILED when it is missing or malformed. */
 export function decodeCells(json) {
     const rows = parseRecord(json)?.rows;
-    if (!Array.isArray(rows) || !rows.every((row) => isEncodedRow(row, rows[0].length))) {
+    if (!Array.isArray(rows) || !rows.every((row) => isEncodedRow(row, rows[0]?.length))) {
         throw new StorageError('READ_FAILED', 'The cells record is missing or malformed.');
     }
     return rows.map((row) => row.map(decodeCell));

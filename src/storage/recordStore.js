@@ -15,6 +15,7 @@ function compareNewestFirst(first, second) {
  */
 export function createRecordStore(keyValueStore) {
     const recordsById = new Map();
+    const unreadableIds = new Set();
     const sheetList = createExternalStore([]);
     let hasUnpublishedChanges = false;
 
@@ -33,6 +34,7 @@ export function createRecordStore(keyValueStore) {
         subscribe: sheetList.subscribe,
         getSheets: sheetList.getSnapshot,
         listStoredIds,
+        listUnreadableIds: () => Array.from(unreadableIds),
         cacheRecord,
         listRecords: () => Array.from(recordsById.values()),
         findRecord: (sheetId) => recordsById.get(sheetId),
@@ -44,21 +46,23 @@ export function createRecordStore(keyValueStore) {
             return recordsById.get(sheetId);
         },
 
-        /** Reads the stored records that are not in memory; returns their ids by outcome. */
+        /** Reads the stored records that are not in memory; returns the readable ones. */
         async loadRecords() {
             const sheetIds = (await listStoredIds()).filter((id) => !recordsById.has(id));
             const entries = await runRead('read the sheet records', () =>
                 keyValueStore.multiGet(sheetIds.map(getSheetKey)),
             );
             const jsonByKey = new Map(entries);
-            const loadedIds = [];
-            const unreadableIds = [];
-            sheetIds.forEach((sheetId) => {
+            const records = [];
+            unreadableIds.clear();
+            for (const sheetId of sheetIds) {
                 const record = parseSheetRecord(sheetId, jsonByKey.get(getSheetKey(sheetId)));
-                if (record) cacheRecord(record);
-                (record ? loadedIds : unreadableIds).push(sheetId);
-            });
-            return { loadedIds, unreadableIds };
+                if (record) records.push(record);
+                else unreadableIds.add(sheetId);
+            }
+            records.forEach(cacheRecord);
+            hasUnpublishedChanges = true;
+            return records;
         },
 
         /** The commit point of every change: one atomic setItem. */
@@ -74,7 +78,9 @@ export function createRecordStore(keyValueStore) {
         async removeRecord(sheetId) {
             const key = getSheetKey(sheetId);
             await runWrite(`remove ${key}`, () => keyValueStore.removeItem(key));
-            if (recordsById.delete(sheetId)) hasUnpublishedChanges = true;
+            if (recordsById.delete(sheetId) || unreadableIds.delete(sheetId)) {
+                hasUnpublishedChanges = true;
+            }
         },
 
         publishSheets() {

@@ -24,11 +24,12 @@ export async function recoverLibrary(storage, { keepImages }) {
     const { recordStore, files } = storage;
     // A sheet already in memory belongs to this run: its scan or its new page may be in progress.
     const activeIds = recordStore.listRecords().map((record) => record.sheet.id);
-    const { loadedIds, unreadableIds } = await recordStore.loadRecords();
+    const records = await recordStore.loadRecords();
+    const unreadableIds = recordStore.listUnreadableIds();
 
     const needsRecovery = ({ sheet }) =>
         sheet.status === 'processing' || (!keepImages && sheet.imagePaths.length > 0);
-    for (const record of loadedIds.map(recordStore.getRecord).filter(needsRecovery)) {
+    for (const record of records.filter(needsRecovery)) {
         await recoverRecord(recordStore, record, keepImages);
     }
 

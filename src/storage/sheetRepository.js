@@ -134,6 +134,7 @@ export function createSheetRepository({ keyValueStore, files, createId }) {
     return {
         subscribe: recordStore.subscribe,
         getSheets: recordStore.getSheets,
+        getUnreadableCount: () => recordStore.listUnreadableIds().length,
         loadLibrary: bindOperation(recoverLibrary),
         createSheet: bindOperation(createSheet),
         saveTable: bindOperation(writeTable),

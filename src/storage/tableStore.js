@@ -5,6 +5,8 @@ import { patchSheetRecord } from './sheetRecord.js';
 
 /** Returns `table` with only the pages in `imagePaths`; cells of other pages lose their box. */
 function restrictPages(table, imagePaths) {
+    // With no photo left, no box can be drawn on the wrong one, and boxes help to join a later page.
+    if (imagePaths.length === 0) return { ...table, imagePaths };
     const pageIndices = table.imagePaths.map((imagePath) => imagePaths.indexOf(imagePath));
     const remapCell = (cell) => {
         const pageIndex = pageIndices[cell.pageIndex] ?? -1;
