@@ -95,6 +95,9 @@ const createStyles = (colors) =>
         frame: { ...contentColumn, flexShrink: 1 },
         sheet: {
             flexShrink: 1,
+            borderWidth: StyleSheet.hairlineWidth,
+            borderBottomWidth: 0,
+            borderColor: colors.border,
             borderTopLeftRadius: radius.sheet,
             borderTopRightRadius: radius.sheet,
             backgroundColor: colors.surface,

@@ -58,7 +58,6 @@ const createStyles = (colors) =>
             flexShrink: 1,
             overflow: 'hidden',
             borderRadius: radius.sheet,
-            backgroundColor: colors.surface,
         },
         band: {
             height: spacing.md + STRIPE_HEIGHT,
@@ -66,7 +65,7 @@ const createStyles = (colors) =>
             borderBottomColor: colors.accent,
             backgroundColor: colors.header,
         },
-        scrollArea: { flexGrow: 0 },
+        scrollArea: { flexGrow: 0, backgroundColor: colors.surface },
         content: { gap: spacing.md, padding: spacing.lg + spacing.xs },
         text: { gap: spacing.sm, marginBottom: spacing.xs },
         centredText: { textAlign: 'center' },

@@ -1,5 +1,6 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useCallback } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, radius, spacing, textVariants, useColors } from '../styles/theme.js';
 import Icon from './Icon.js';
@@ -13,7 +14,8 @@ const CANCEL_ACTION = { label: 'Cancel', icon: 'close' };
 export function useActionMenu() {
     const { showActionSheetWithOptions } = useActionSheet();
     const colors = useColors();
-    const bottomInset = useSafeAreaInsets().bottom;
+    const insets = useSafeAreaInsets();
+    const { height } = useWindowDimensions();
 
     return useCallback(
         ({ title, message, actions }) => {
@@ -29,12 +31,12 @@ export function useActionMenu() {
                     cancelButtonIndex: actions.length,
                     destructiveButtonIndex: findIndices('isDestructive'),
                     disabledButtonIndices: findIndices('isDisabled'),
-                    ...getAndroidAppearance(colors, bottomInset),
+                    ...getAndroidAppearance(colors, insets, height),
                 },
                 (index) => items[index]?.onPress?.(),
             );
         },
-        [showActionSheetWithOptions, colors, bottomInset],
+        [showActionSheetWithOptions, colors, insets, height],
     );
 }
 
@@ -43,15 +45,16 @@ function renderIcon({ label, icon, isDestructive }) {
 }
 
 /** iOS shows its native action sheet and ignores these options. */
-function getAndroidAppearance(colors, bottomInset) {
+function getAndroidAppearance(colors, insets, windowHeight) {
     return {
         destructiveColor: colors.danger,
         textStyle: { ...textVariants.body, color: colors.text },
-        titleTextStyle: { ...textVariants.title, color: colors.text },
+        titleTextStyle: { ...textVariants.heading, color: colors.text },
         messageTextStyle: { ...textVariants.detail, color: colors.textMuted },
         containerStyle: {
             ...contentColumn,
-            paddingBottom: bottomInset + spacing.sm,
+            maxHeight: windowHeight - insets.top - spacing.sm,
+            paddingBottom: insets.bottom + spacing.sm,
             borderTopLeftRadius: radius.sheet,
             borderTopRightRadius: radius.sheet,
             backgroundColor: colors.surface,

@@ -53,7 +53,9 @@ export default function Crop({ navigation, route }) {
 
     // Every step of saving is a write, and the file system has no error code for a full disk.
     const [readTable, isSaving] = useSingleFlight(() =>
-        saveCrop().catch((saveError) => showError(saveError, NOT_ENOUGH_SPACE)),
+        saveCrop().catch((saveError) => {
+            showError(saveError, NOT_ENOUGH_SPACE);
+        }),
     );
     // Leaving mid-save would create a sheet that no screen goes on to read.
     useBackButton(() => {}, isSaving);

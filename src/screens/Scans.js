@@ -24,7 +24,7 @@ export default function Scans({ navigation }) {
     const [query, setQuery] = useState('');
     const searchSheets = useMemo(() => createSheetSearch(sheets), [sheets]);
     const matchingSheets = useMemo(() => searchSheets(query), [searchSheets, query]);
-    const unreadableCount = repository.getUnreadableCount?.() ?? 0;
+    const unreadableCount = repository.getUnreadableCount();
 
     const openSheet = useCallback(
         ({ id: sheetId, status, imagePaths }) => {

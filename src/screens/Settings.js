@@ -27,7 +27,7 @@ export default function Settings() {
     const { showToast } = useDialogs();
     const confirmDeletion = useDeleteConfirmation();
     const showError = useErrorDialog();
-    const scanCount = sheets.length + (repository.getUnreadableCount?.() ?? 0);
+    const scanCount = sheets.length + repository.getUnreadableCount();
 
     const saveSettings = (changes) => updateSettings(changes).catch(showError);
 

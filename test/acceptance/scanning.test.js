@@ -1,16 +1,151 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getTextRows } from '../../src/sheet/table.js';
 import { SUPPLY_ROWS } from '../fixtures/tables.js';
-import { pressButton, renderApp } from '../support/renderApp.js';
+import { createLines } from '../support/createLines.js';
+import { pressBackButton } from '../support/deviceEvents.js';
+import { findSheetRow, openCrop, querySheetRows, scanPhoto } from '../support/flows.js';
+import { flushPromises, pressButton, renderApp, restartApp } from '../support/renderApp.js';
 import { readStoredSheets, readStoredTable } from '../support/storedSheets.js';
 
+const findEditor = () => screen.findByText('5 rows × 3 columns');
+
+async function readOnlyTable(services) {
+    const [sheet] = await readStoredSheets(services);
+    return readStoredTable(services, sheet.id);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 test('acceptance check 2: offline scan', async () => {
+    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Offline.'));
     const services = await renderApp();
+
     await pressButton('New scan');
     await pressButton('Take photo');
     await pressButton('Shutter');
     await pressButton('Read table');
-    expect(await screen.findByText('5 rows × 3 columns')).toBeOnTheScreen();
-    const [sheet] = await readStoredSheets(services);
-    expect(getTextRows(await readStoredTable(services, sheet.id))).toEqual(SUPPLY_ROWS);
+
+    expect(await findEditor()).toBeOnTheScreen();
+    expect(getTextRows(await readOnlyTable(services))).toEqual(SUPPLY_ROWS);
+    expect(fetchSpy).not.toHaveBeenCalled();
+});
+
+test('a scan is listed after a restart, titled with its date and time', async () => {
+    const services = await renderApp();
+    await scanPhoto();
+    await findEditor();
+
+    await restartApp(services);
+
+    expect(screen.getByText(/^Scan \d{1,2} \w{3} \d{4}, \d\d\.\d\d$/)).toBeOnTheScreen();
+});
+
+test('back from the editor goes to Scans', async () => {
+    await renderApp();
+    await scanPhoto();
+    await findEditor();
+
+    await pressBackButton();
+
+    expect(await findSheetRow('Scan ')).toBeOnTheScreen();
+});
+
+test('a finished scan leaves no image in the caches', async () => {
+    const { files } = await renderApp();
+
+    await scanPhoto();
+    await findEditor();
+
+    expect(files.cachedImages.size).toBe(0);
+});
+
+test('a double tap on Read table creates one scan', async () => {
+    await renderApp();
+    await openCrop();
+    const button = screen.getByRole('button', { name: 'Read table' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await findEditor();
+    await pressBackButton();
+
+    expect(querySheetRows('Scan ')).toHaveLength(1);
+});
+
+test('a double tap on New scan opens one Source sheet', async () => {
+    await renderApp();
+    const button = screen.getByRole('button', { name: 'New scan' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await flushPromises();
+    await pressBackButton();
+
+    expect(screen.queryByText('Take photo')).not.toBeOnTheScreen();
+});
+
+test('text without columns becomes one column, with a notice', async () => {
+    const { recogniser } = await renderApp();
+    recogniser.lines = createLines([['Milk'], ['Bread'], ['Apples']]);
+
+    await scanPhoto();
+
+    expect(await screen.findByText(/^No columns were found/)).toBeOnTheScreen();
+});
+
+test('rows beyond the limit are dropped, with a notice', async () => {
+    const { recogniser } = await renderApp();
+    recogniser.lines = createLines(Array.from({ length: 203 }, (_, row) => [`Bin ${row}`, '12']));
+
+    await scanPhoto();
+
+    expect(await screen.findByText(/^3 rows left out/)).toBeOnTheScreen();
+});
+
+test('a scan succeeds when the pixels cannot be analysed', async () => {
+    const { images } = await renderApp();
+    images.readScaledJpeg.mockRejectedValue(new Error('Out of memory.'));
+
+    await scanPhoto();
+
+    expect(await findEditor()).toBeOnTheScreen();
+});
+
+describe('an upside-down photo', () => {
+    function rotateLineHalfTurn({ bbox: { x, y, w, h }, ...line }) {
+        const [left, top, right, bottom] = [1 - x - w, 1 - y - h, 1 - x, 1 - y];
+        const corners = [
+            { x: right, y: bottom },
+            { x: left, y: bottom },
+            { x: left, y: top },
+            { x: right, y: top },
+        ];
+        return { ...line, bbox: { x: left, y: top, w, h }, corners };
+    }
+
+    async function scanUpsideDownPhoto() {
+        const services = await renderApp();
+        services.recogniser.lines = createLines(SUPPLY_ROWS).map(rotateLineHalfTurn);
+        await scanPhoto();
+        await findEditor();
+        return services;
+    }
+
+    test('is stored upright', async () => {
+        const services = await scanUpsideDownPhoto();
+
+        const { imagePaths } = await readOnlyTable(services);
+        const { calls, results } = services.images.transformImage.mock;
+        expect(calls.at(-1)[1].quarterTurnCount).toBe(2);
+        expect(services.files.storedImages.get(imagePaths[0])).toBe(
+            (await results.at(-1).value).uri,
+        );
+    });
+
+    test('has its cell boxes in the upright image', async () => {
+        const services = await scanUpsideDownPhoto();
+
+        const { rows } = await readOnlyTable(services);
+        expect(rows[0][0].bbox.x).toBeCloseTo(createLines(SUPPLY_ROWS)[0].bbox.x, 2);
+    });
 });

@@ -10,9 +10,12 @@ const PHONE_METRICS = {
     insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
+/** The tab navigator updates its state on a 32 ms timer after mounting and after a switch. */
+const TAB_SETTLE_MS = 40;
+
 /** Lets the pending promises of the fakes settle, and renders the result. */
-export async function flushPromises() {
-    await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+export async function flushPromises(delayMs = 0) {
+    await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
 /** Launches the whole app and returns its `services` once the launch has settled. */
@@ -25,6 +28,7 @@ export async function renderApp(services = createFakeServices()) {
         </SafeAreaProvider>,
     );
     await flushPromises();
+    await flushPromises(TAB_SETTLE_MS);
     return services;
 }
 
@@ -42,6 +46,11 @@ export async function pressControl(role, name) {
 }
 
 export const pressButton = (name) => pressControl('button', name);
+
+export async function selectTab(name) {
+    await pressControl('tab', name);
+    await flushPromises(TAB_SETTLE_MS);
+}
 
 /** Returns the options of the action menu that was opened last. */
 export function getActionMenu() {

@@ -9,8 +9,9 @@ import Icon from '../Icon.js';
 import Touchable from '../Touchable.js';
 import SheetThumbnail from './SheetThumbnail.js';
 
-/** Below this window width, in points at the default text size, the badge goes under the title. */
+// Beyond either limit, the badge goes under the title. The width is at the default text size.
 const MIN_INLINE_BADGE_WIDTH = 360;
+const MAX_INLINE_TITLE_LENGTH = 30;
 
 const STATUS_LABELS = { processing: 'Reading table…', failed: 'Couldn’t be read' };
 const ACCESSIBILITY_ACTIONS = [
@@ -30,7 +31,9 @@ export default function SheetCard({
 }) {
     const styles = useThemedStyles(createStyles);
     const { width, fontScale } = useWindowDimensions();
-    const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+    const isBadgeInline =
+        width / fontScale >= MIN_INLINE_BADGE_WIDTH &&
+        sheet.title.length <= MAX_INLINE_TITLE_LENGTH;
     const isReady = sheet.status === 'ready';
     const date = formatListDate(sheet.createdAt);
     const summary = isReady ? `${sheet.rowCount} × ${sheet.colCount}` : STATUS_LABELS[sheet.status];
