@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { fitContainer, useImageResolution } from 'react-native-zoom-toolkit';
 import { lightColors } from '../../styles/palettes.js';
 import { radius, spacing, useThemedStyles } from '../../styles/theme.js';
+import { useLayoutSize } from '../useLayoutSize.js';
 import { scaleBox } from './cellRegion.js';
 
 /** The image keeps one layout size and moves by transform, so it is decoded once per page. */
@@ -31,18 +31,18 @@ function computeCrop(box, imageSize, frame) {
 /** The part of the photo around `box`, with the box outlined among its neighbours. */
 export default function CellCropPreview({ imageUri, box, height, isFlagged }) {
     const styles = useThemedStyles(createStyles);
-    const [width, setWidth] = useState(0);
+    const [frame, handleLayout] = useLayoutSize();
     const { resolution, error } = useImageResolution({ uri: imageUri });
     if (error) return null;
 
     const imageSize = resolution && fitContainer(resolution.width / resolution.height, IMAGE_FRAME);
-    const crop = imageSize && width > 0 && computeCrop(box, imageSize, { width, height });
+    const crop = imageSize && frame && computeCrop(box, imageSize, frame);
     return (
         <View
             accessible
             role="img"
             aria-label="This cell in the photo"
-            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+            onLayout={handleLayout}
             style={[styles.frame, { height }]}
         >
             {crop && (

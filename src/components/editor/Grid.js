@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useThemedStyles } from '../../styles/theme.js';
+import { useLayoutSize } from '../useLayoutSize.js';
 import GridIndex from './GridIndex.js';
 import { computeGridLayout, getRowTop, ROW_INDEX_WIDTH } from './gridLayout.js';
 import GridRow from './GridRow.js';
@@ -34,7 +35,7 @@ export default function Grid({
     const { table, selection } = rowProps;
     const styles = useThemedStyles(createStyles);
     const { fontScale, ...windowSize } = useWindowDimensions();
-    const [measuredSize, setMeasuredSize] = useState(null);
+    const [measuredSize, handleLayout] = useLayoutSize();
     const { width, height } = measuredSize ?? windowSize;
 
     const layout = useMemo(
@@ -62,11 +63,6 @@ export default function Grid({
 
     const bodyRows = listIndices(mountedRange.startRow, mountedRange.endRow);
     const columns = layout.columns.slice(mountedRange.startCol, mountedRange.endCol);
-
-    function handleLayout({ nativeEvent }) {
-        // A screen that is detached behind another one reports an empty frame.
-        if (nativeEvent.layout.width > 0) setMeasuredSize(nativeEvent.layout);
-    }
 
     const renderRowIndex = (row, top) => (
         <GridIndex

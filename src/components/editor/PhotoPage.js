@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { fitContainer, ResumableZoom, useImageResolution } from 'react-native-zoom-toolkit';
 import { lightColors } from '../../styles/palettes.js';
 import { spacing } from '../../styles/theme.js';
 import AppText from '../AppText.js';
+import { useLayoutSize } from '../useLayoutSize.js';
 import { scaleBox } from './cellRegion.js';
 
 const MAX_ZOOM = 8;
@@ -32,18 +32,12 @@ function getImageStyle({ width, height }) {
 
 /** One zoomable photo. The marks use the light palette in both themes, since they lie on paper. */
 export default function PhotoPage({ imageUri, label, flaggedBoxes, selectedBox }) {
-    const [frame, setFrame] = useState(null);
+    const [frame, handleLayout] = useLayoutSize();
     const { resolution, error } = useImageResolution({ uri: imageUri });
     const size = resolution && frame && fitContainer(resolution.width / resolution.height, frame);
 
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={label}
-            onLayout={(event) => setFrame(event.nativeEvent.layout)}
-            style={styles.page}
-        >
+        <View accessible role="img" aria-label={label} onLayout={handleLayout} style={styles.page}>
             {error && (
                 <AppText color="onPhotoMuted" style={styles.error}>
                     This photo can’t be opened. Your table is not affected.

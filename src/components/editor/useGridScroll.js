@@ -1,5 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useAnimatedRef, useReducedMotion, useScrollOffset } from 'react-native-reanimated';
+import {
+    useAnimatedScrollHandler,
+    useReducedMotion,
+    useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { getMountedRange, getRevealOffset } from './gridLayout.js';
 
 function isSameRange(first, second) {
@@ -12,8 +17,8 @@ function isSameRange(first, second) {
  */
 export function useGridScroll(layout, selection) {
     const verticalRef = useRef(null);
-    const horizontalRef = useAnimatedRef();
-    const scrollX = useScrollOffset(horizontalRef);
+    const horizontalRef = useRef(null);
+    const scrollX = useSharedValue(0);
     const isMotionReduced = useReducedMotion();
     const latestOffset = useRef({ x: 0, y: 0 });
     const [renderedOffset, setRenderedOffset] = useState({ x: 0, y: 0 });
@@ -24,6 +29,11 @@ export function useGridScroll(layout, selection) {
         latestOffset.current = offset;
         if (!isSameRange(getMountedRange(layout, offset), mountedRange)) setRenderedOffset(offset);
     }
+
+    const handleHorizontalScroll = useAnimatedScrollHandler(({ contentOffset: { x } }) => {
+        scrollX.set(x);
+        scheduleOnRN(updateOffset, { x });
+    });
 
     const revealSelection = useEffectEvent(() => {
         const offset = latestOffset.current;
@@ -50,6 +60,6 @@ export function useGridScroll(layout, selection) {
         verticalRef,
         horizontalRef,
         handleVerticalScroll: (event) => updateOffset({ y: event.nativeEvent.contentOffset.y }),
-        handleHorizontalScroll: (event) => updateOffset({ x: event.nativeEvent.contentOffset.x }),
+        handleHorizontalScroll,
     };
 }
