@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
     ANIMATION_DURATION_MS,
@@ -21,7 +21,6 @@ export default function Dialog({ title, message, onClose, children }) {
         <Overlay onClose={onClose} style={styles.overlay}>
             <Animated.View
                 role="dialog"
-                entering={FadeIn.duration(ANIMATION_DURATION_MS)}
                 exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
                 style={[styles.dialog, { marginBottom: insets.bottom + spacing.sm }]}
             >
@@ -57,6 +56,7 @@ const createStyles = (colors) =>
             maxWidth: 400,
             flexShrink: 1,
             overflow: 'hidden',
+            boxShadow: `0 0 0 1px ${colors.dialogOutline}`,
             borderRadius: radius.sheet,
         },
         band: {

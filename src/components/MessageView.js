@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing, useThemedStyles } from '../styles/theme.js';
+import { spacing, useThemedStyles } from '../styles/theme.js';
 import ActionLayout from './ActionLayout.js';
 import AppText from './AppText.js';
-import Icon from './Icon.js';
+import IconTile from './IconTile.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
 /** A full-size empty or error state. `children` are its buttons, fixed at the bottom. */
@@ -12,10 +12,8 @@ export default function MessageView({ icon, title, message, children }) {
     return (
         <View style={styles.view}>
             <ActionLayout actions={children}>
-                <View style={styles.badge}>
-                    <Icon name={icon} size={56} color="primary" />
-                </View>
-                <AppText role="heading" variant="headline" style={styles.centredText}>
+                <IconTile name={icon} size={108} isRound />
+                <AppText role="heading" variant="headline" style={styles.title}>
                     {title}
                 </AppText>
                 <AppText color="textMuted" style={styles.centredText}>
@@ -29,14 +27,6 @@ export default function MessageView({ icon, title, message, children }) {
 const createStyles = (colors) =>
     StyleSheet.create({
         view: { flex: 1, backgroundColor: colors.background },
-        badge: {
-            width: 112,
-            height: 112,
-            alignItems: 'center',
-            justifyContent: 'center',
-            marginBottom: spacing.md,
-            borderRadius: radius.pill,
-            backgroundColor: colors.primaryTint,
-        },
+        title: { marginTop: spacing.md, textAlign: 'center' },
         centredText: { textAlign: 'center' },
     });

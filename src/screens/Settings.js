@@ -110,9 +110,12 @@ export default function Settings() {
                 <Notice
                     icon="shield-check-outline"
                     title="All processing stays on your phone."
-                    message="No account, no upload, no analytics. Scans are left out of phone backups, so export what you want to keep."
+                    message="No account, no upload, no analytics."
                 />
-                <AppText variant="detail" color="textMuted" style={styles.version}>
+                <AppText variant="detail" color="textMuted" style={styles.footnote}>
+                    Scans are left out of phone backups, so export the ones you want to keep.
+                </AppText>
+                <AppText variant="detail" color="textMuted" style={styles.footnote}>
                     Gridlift {system.getAppVersion()}
                 </AppText>
             </ScrollView>
@@ -134,5 +137,5 @@ function listLanguageOptions({ languages, error }) {
 const styles = StyleSheet.create({
     screen: { flex: 1 },
     content: { ...contentColumn, gap: spacing.lg, padding: spacing.lg },
-    version: { textAlign: 'center' },
+    footnote: { textAlign: 'center' },
 });

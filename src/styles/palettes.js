@@ -28,6 +28,7 @@ export const lightColors = {
     onDanger: '#FFFFFF',
     dangerTint: '#FEF1F6',
     scrim: 'rgba(0, 0, 0, 0.5)',
+    dialogOutline: 'transparent',
 };
 
 export const darkColors = {
@@ -49,4 +50,5 @@ export const darkColors = {
     onDanger: '#2B0715',
     dangerTint: '#3A1A27',
     scrim: 'rgba(0, 0, 0, 0.62)',
+    dialogOutline: '#39363D',
 };

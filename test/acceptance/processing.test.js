@@ -117,10 +117,10 @@ describe('after the recogniser throws', () => {
         expect(await screen.findByText('5 rows × 3 columns')).toBeOnTheScreen();
     });
 
-    test('Cancel removes the scan', async () => {
+    test('Discard scan removes the scan', async () => {
         const services = await startFailingScan();
 
-        await pressButton('Cancel');
+        await pressButton('Discard scan');
 
         await expectNothingStored(services);
     });

@@ -13,7 +13,7 @@ export default function CameraDeniedPanel({ onOpenSettings }) {
     return (
         <View style={styles.panel}>
             <AppText>{EXPLANATION}</AppText>
-            <Button label="Open Settings" isCompact onPress={onOpenSettings} />
+            <Button label="Open Settings" variant="secondary" isCompact onPress={onOpenSettings} />
         </View>
     );
 }

@@ -12,7 +12,9 @@ const RECOGNITION_FAILURE = {
 
 /** Shows `reading`, the result of `usePageReading`. `onKeep` is optional. */
 export default function ProcessingView({ title, image, reading, onCancel, onRetake, onKeep }) {
-    const cancelButton = <Button label="Cancel" variant="secondary" onPress={onCancel} />;
+    const cancelButton = (
+        <Button label={onKeep ? 'Discard scan' : 'Cancel'} variant="secondary" onPress={onCancel} />
+    );
     return (
         <View style={styles.screen}>
             <Header title={title} />

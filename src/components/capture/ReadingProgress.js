@@ -8,7 +8,7 @@ import { useAnnouncement } from '../useAnnouncement.js';
 import ScanningImage from './ScanningImage.js';
 
 const IMAGE_WIDTH_RATIO = 0.78;
-const IMAGE_HEIGHT_RATIO = 0.38;
+const IMAGE_HEIGHT_RATIO = 0.44;
 
 export default function ReadingProgress({ image, onCancel }) {
     const colors = useColors();
@@ -38,6 +38,6 @@ export default function ReadingProgress({ image, onCancel }) {
 }
 
 const styles = StyleSheet.create({
-    spinner: { marginTop: spacing.xl },
+    spinner: { marginTop: spacing.xl, marginBottom: spacing.sm },
     centredText: { textAlign: 'center' },
 });

@@ -10,7 +10,7 @@ export default function NoSearchResults({ query, onClear }) {
     useAnnouncement('No scans found');
     return (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <IconTile name="magnify" size={64} />
+            <IconTile name="magnify" size={72} isRound />
             <AppText role="heading" variant="title" style={styles.centredText}>
                 No scans found
             </AppText>
