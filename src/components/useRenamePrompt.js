@@ -1,14 +1,15 @@
 import { useCallback } from 'react';
 import { MAX_TITLE_LENGTH } from '../sheet/limits.js';
-import { describeError } from '../utilities/describeError.js';
 import { useDialogs } from './DialogContext.js';
+import { useRetryDialog } from './useRetryDialog.js';
 
 /**
  * Returns `promptRename(currentTitle, saveTitle)`. A blank entry keeps `currentTitle`. When
  * `saveTitle` rejects, the error is shown and the user can try again with the text they typed.
  */
 export function useRenamePrompt() {
-    const { showPrompt, showDialog } = useDialogs();
+    const { showPrompt } = useDialogs();
+    const confirmRetry = useRetryDialog();
     return useCallback(
         async function promptRename(initialValue, saveTitle) {
             const entry = await showPrompt({
@@ -23,14 +24,9 @@ export function useRenamePrompt() {
             try {
                 await saveTitle(title);
             } catch (error) {
-                const actions = [
-                    { id: 'retry', label: 'Try again' },
-                    { id: 'cancel', label: 'Cancel' },
-                ];
-                const choice = await showDialog({ ...describeError(error), actions });
-                if (choice === 'retry') await promptRename(title, saveTitle);
+                if (await confirmRetry(error)) await promptRename(title, saveTitle);
             }
         },
-        [showPrompt, showDialog],
+        [showPrompt, confirmRetry],
     );
 }
