@@ -15,13 +15,10 @@ function listSpans({ profiles }) {
     return profiles.map(([profile]) => profile.span).filter(Boolean);
 }
 
-/** Pairs like edges of each table span and page span, as a column may be aligned to either. */
-function listAnchors(tableSpans, pageSpans) {
+/** Pairs the `edge`, 'start' or 'end', of each table span with that of each page span. */
+function listAnchors(tableSpans, pageSpans, edge) {
     return tableSpans.flatMap((tableSpan) =>
-        pageSpans.flatMap((pageSpan) => [
-            { table: tableSpan.start, page: pageSpan.start },
-            { table: tableSpan.end, page: pageSpan.end },
-        ]),
+        pageSpans.map((pageSpan) => ({ table: tableSpan[edge], page: pageSpan[edge] })),
     );
 }
 
@@ -37,10 +34,12 @@ export function listPageTransforms(tableColumns, pageColumns) {
     const leftAnchors = listAnchors(
         tableSpans.slice(0, ANCHOR_COLUMN_COUNT),
         pageSpans.slice(0, ANCHOR_COLUMN_COUNT),
+        'start',
     );
     const rightAnchors = listAnchors(
         tableSpans.slice(-ANCHOR_COLUMN_COUNT),
         pageSpans.slice(-ANCHOR_COLUMN_COUNT),
+        'end',
     );
     const pageCentre = getSpanCentre({ start: pageSpans[0].start, end: pageSpans.at(-1).end });
 

@@ -8,40 +8,47 @@ const MIN_CONTAINED_LENGTH = 3;
 /** The share of labels that must match when labels cannot be mistaken for a data row. */
 const MIN_LABEL_SHARE = 0.5;
 
+const NO_COMMON_LABELS = { matchCount: 0, share: 0 };
 const NO_REPEATED_HEADER = { tableHeaderIndex: -1, pageHeaderIndex: -1, repeatedIndices: [] };
 
 const listIndices = (first, count) => Array.from({ length: count }, (_, index) => first + index);
 const listFilledCells = (cells) => cells.filter((cell) => cell.text !== '');
 const hasDigitCell = (cells) => cells.some((cell) => isMostlyDigits(cell.text));
 
-/** Tests whether two cells hold one label. A merged or split column holds it in part. */
-function isSameLabel(firstCell, secondCell) {
-    const [shorter, longer] = [foldText(firstCell.text), foldText(secondCell.text)].sort(
-        (first, second) => first.length - second.length,
-    );
-    if (isMostlyDigits(firstCell.text) && isMostlyDigits(secondCell.text)) {
-        return shorter === longer;
-    }
-    const isContained = shorter.length >= MIN_CONTAINED_LENGTH && longer.includes(shorter);
-    return isContained || areSimilarTexts(shorter, longer);
+/** Prepares the filled cells of a row once, as each is compared with every cell of another row. */
+function listLabels(cells) {
+    return listFilledCells(cells).map((cell) => ({
+        text: foldText(cell.text),
+        isNumber: isMostlyDigits(cell.text),
+        isTyped: isTypedCell(cell),
+    }));
+}
+
+/** Tests whether two labels are one. A merged or split column holds the label in part. */
+function isSameLabel(first, second) {
+    if (first.isNumber && second.isNumber) return first.text === second.text;
+    const isContained =
+        Math.min(first.text.length, second.text.length) >= MIN_CONTAINED_LENGTH &&
+        (first.text.includes(second.text) || second.text.includes(first.text));
+    return isContained || areSimilarTexts(first.text, second.text);
 }
 
 /**
  * Returns the count and share of labels that two rows have in common, in any order. The share is of
  * the smaller row, since the user may have deleted columns, and ignores labels that were retyped.
  */
-function compareLabels(tableRow, pageRow) {
-    const tableCells = listFilledCells(tableRow);
-    const pageCells = listFilledCells(pageRow);
-    const isOnPage = (cell) => pageCells.some((pageCell) => isSameLabel(cell, pageCell));
-    const isInTable = (cell) => tableCells.some((tableCell) => isSameLabel(tableCell, cell));
+function compareLabels(tableLabels, pageLabels) {
+    const isAmong = (label, labels) => labels.some((other) => isSameLabel(label, other));
+    const missingLabels = tableLabels.filter((label) => !isAmong(label, pageLabels));
+    const foundCount = tableLabels.length - missingLabels.length;
+    if (foundCount === 0) return NO_COMMON_LABELS;
     const matchCount = Math.min(
-        tableCells.filter(isOnPage).length,
-        pageCells.filter(isInTable).length,
+        foundCount,
+        pageLabels.filter((label) => isAmong(label, tableLabels)).length,
     );
-    if (matchCount < Math.min(2, tableCells.length)) return { matchCount: 0, share: 0 };
-    const comparableCells = tableCells.filter((cell) => !isTypedCell(cell) || isOnPage(cell));
-    return { matchCount, share: matchCount / Math.min(comparableCells.length, pageCells.length) };
+    if (matchCount < Math.min(2, tableLabels.length)) return NO_COMMON_LABELS;
+    const comparableCount = foundCount + missingLabels.filter((label) => !label.isTyped).length;
+    return { matchCount, share: matchCount / Math.min(comparableCount, pageLabels.length) };
 }
 
 /** Tests whether the row holds only words and has numbers below it, which no data row does. */
@@ -61,8 +68,9 @@ function findFirstFullRow(table) {
 /** A header that resembles data must match in full, so that no data row is taken for it. */
 function findPageHeader(tableRows, tableHeaderIndex, pageRows) {
     const hasLabels = isLabelRow(tableRows, tableHeaderIndex);
+    const tableLabels = listLabels(tableRows[tableHeaderIndex]);
     const matchCounts = pageRows.slice(0, MAX_TITLE_ROW_COUNT + 1).map((cells) => {
-        const { matchCount, share } = compareLabels(tableRows[tableHeaderIndex], cells);
+        const { matchCount, share } = compareLabels(tableLabels, listLabels(cells));
         const minShare = hasLabels && !hasDigitCell(cells) ? MIN_LABEL_SHARE : 1;
         return share >= minShare ? matchCount : 0;
     });

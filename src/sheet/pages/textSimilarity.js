@@ -15,7 +15,8 @@ export function foldText(text) {
 }
 
 function getEditDistance(first, second) {
-    const distances = Array.from({ length: second.length + 1 }, (_, index) => index);
+    const distances = [];
+    for (let j = 0; j <= second.length; j++) distances.push(j);
     for (let i = 1; i <= first.length; i++) {
         let diagonal = distances[0];
         distances[0] = i;
@@ -38,6 +39,10 @@ export function getSimilarity(first, second) {
 }
 
 export function areSimilarTexts(first, second) {
+    const lengthRatio =
+        Math.min(first.length, second.length) / Math.max(first.length, second.length);
+    // The ratio bounds the similarity and is far cheaper to compute.
+    if (lengthRatio < MIN_SIMILARITY) return false;
     return getSimilarity(first, second) >= MIN_SIMILARITY;
 }
 
