@@ -39,7 +39,7 @@ export function serialiseRecord(fields) {
     return JSON.stringify({ version: FORMAT_VERSION, ...fields });
 }
 
-/** Returns the record in `json`, or null when `json` is missing, malformed or of another version. */
+/** Returns the record in `json`, or null when it is missing, malformed or of another version. */
 export function parseRecord(json) {
     try {
         const record = JSON.parse(json);

@@ -5,7 +5,7 @@ import { patchSheetRecord } from './sheetRecord.js';
 
 /** Returns `table` with only the pages in `imagePaths`; cells of other pages lose their box. */
 function restrictPages(table, imagePaths) {
-    // With no photo left, no box can be drawn on the wrong one, and boxes help to join a later page.
+    // With no photo left, no box can point at the wrong one, and boxes help to join a later page.
     if (imagePaths.length === 0) return { ...table, imagePaths };
     const pageIndices = table.imagePaths.map((imagePath) => imagePaths.indexOf(imagePath));
     const remapCell = (cell) => {

@@ -5,7 +5,7 @@ import { mergeCellRange } from './columnProfile.js';
 import { findMatchOfPageCol } from './matchColumns.js';
 import { getSpanOverlap } from './pageGeometry.js';
 
-/** Returns the two columns into which a page column divides; a cell over one of them stays whole. */
+/** Divides a page column in two. A cell that lies over only one table column stays whole. */
 function splitPageColumn(cells, tableCol, { tableSpans, getPageCellSpan, pageHeaderIndex }) {
     const cellPairs = splitColumn(cells, pageHeaderIndex === 0).map((cellPair, row) => {
         const span = getPageCellSpan(cells[row]);
@@ -35,7 +35,7 @@ function fillTableColumns(tableColCount, pageRows, alignment) {
     return columns;
 }
 
-/** Returns the unmatched page columns that hold anything, each with the table column it precedes. */
+/** Returns the unmatched, non-blank page columns, each with the table column that it precedes. */
 function listNewColumns(tableColCount, pageRows, matches) {
     const newColumns = [];
     let nextTableCol = tableColCount;
