@@ -1,5 +1,7 @@
 /** The one number parser, shared by flags, alignment and export. */
 
+export const OTHER_SEPARATOR = { '.': ',', ',': '.' };
+
 const CURRENCY_SIGNS = '$¢£¥€₩₪₫₱₴₹₺₽฿';
 const CURRENCY_CODES =
     'USD|EUR|GBP|CHF|JPY|CNY|CAD|AUD|NZD|INR|SEK|NOK|DKK|PLN|CZK|HUF|BRL|MXN|ZAR|kr\\.?|zł|Kč|Rs\\.?';

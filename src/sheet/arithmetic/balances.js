@@ -1,6 +1,6 @@
 /** Checks a running balance. */
 
-import { findBalanceRelation } from './findBalanceRelation.js';
+import { findBalanceRelations } from './findBalanceRelations.js';
 import {
     createRepairMismatch,
     createResultMismatch,
@@ -47,7 +47,7 @@ function explainStep(balanceColumn, { operands, steps }, index) {
         .filter((neighbour) => neighbour?.error === 0)
         .flatMap((neighbour) => [neighbour.earlierRow, neighbour.laterRow]);
     const transactionTerms = listTransactionTerms(operands, step);
-    const terms = [...transactionTerms, ...balanceTerms];
+
     const repair = findLikeliestRepair([
         ...transactionTerms,
         ...balanceTerms.filter(({ row }) => !confirmedRows.includes(row)),
@@ -55,12 +55,13 @@ function explainStep(balanceColumn, { operands, steps }, index) {
     if (!repair) {
         const expectedText = formatCellValue(result, result.impliedValue);
         const message = `The previous balance and the amounts give ${expectedText}`;
+        const terms = [...transactionTerms, ...balanceTerms];
         return createResultMismatch(result, terms, { reason: REASON, message });
     }
     // Debit and credit columns have no signs, so a reversed amount is in the wrong one of the two.
     return operands.length > 1 && repair.column !== balanceColumn && reversesSign(repair)
         ? createResultMismatch(repair, [], WRONG_COLUMN_FAULT)
-        : createRepairMismatch(repair, terms, BALANCE_FAULT);
+        : createRepairMismatch(repair, transactionTerms, BALANCE_FAULT);
 }
 
 /** A misread balance breaks the step before it and the step after it, by opposite amounts. */
@@ -94,10 +95,16 @@ function removeUnsignedAmounts(mismatches, operands) {
     return isUnsigned ? mismatches.filter((mismatch) => !isSignRepair(mismatch)) : mismatches;
 }
 
+/** An explanation is better the fewer cells it flags, and the more of them it repairs. */
+function getCost(mismatches) {
+    return mismatches.length + mismatches.filter(({ isRepair }) => !isRepair).length;
+}
+
 /** Returns the mismatches of `balanceColumn` if it accumulates one or two `precedingColumns`. */
 export function findBalanceMismatches(balanceColumn, precedingColumns, totalRows) {
-    const relation = findBalanceRelation(balanceColumn, precedingColumns, totalRows);
-    return relation
-        ? removeUnsignedAmounts(explainSteps(balanceColumn, relation), relation.operands)
-        : [];
+    const explanations = findBalanceRelations(balanceColumn, precedingColumns, totalRows).map(
+        (relation) =>
+            removeUnsignedAmounts(explainSteps(balanceColumn, relation), relation.operands),
+    );
+    return explanations.sort((first, second) => getCost(first) - getCost(second))[0] ?? [];
 }

@@ -36,7 +36,8 @@ function listAddendRows({ itemRows, totalRows }, totalRow) {
             [previousTotalRow],
         );
     }
-    if (sectionRows.length === 0 || itemRows[0] > totalRows[0]) {
+    const totalsComeFirst = itemRows[0] > totalRows[0];
+    if (totalsComeFirst) {
         lists.push(followingRows, totalRows.slice(index + 1));
     }
     return lists.filter((rows) => rows.length > 0);
@@ -82,7 +83,7 @@ function isAverageLike(column, totalRow, sum) {
 }
 
 /** Returns the mismatch that flags the one misreading that makes `sum` equal the total, or null. */
-function findTotalRepair(column, totalRow, sum, isNearestSum) {
+function findTotalRepair(column, totalRow, sum) {
     // One digit, or with small counts one sign, too easily turns an unrelated figure into a sum.
     const isAverage = isAverageLike(column, totalRow, sum);
     if (isAverage && isCount(column.numbers[totalRow])) {
@@ -90,7 +91,7 @@ function findTotalRepair(column, totalRow, sum, isNearestSum) {
     }
     const { otherDigit, lostSign } = MISREADING_RANKS;
     const terms = createTerms(column, totalRow, sum);
-    const repair = findLikeliestRepair(terms, isNearestSum && !isAverage ? otherDigit : lostSign);
+    const repair = findLikeliestRepair(terms, isAverage ? lostSign : otherDigit);
     const sumText = formatCellValue(terms[0], sum.value);
     const message = `The column adds up to ${sumText}, but its total is ${column.tokens[totalRow].text}`;
     return repair && createRepairMismatch(repair, terms, { reason: REASON, message });
@@ -114,7 +115,7 @@ function explainTotal(column, totalRow, sums) {
     const nearestSum = sums.reduce((best, sum) =>
         getDistance(sum) < getDistance(best) ? sum : best,
     );
-    const repairs = sums.map((sum) => findTotalRepair(column, totalRow, sum, sum === nearestSum));
+    const repairs = sums.map((sum) => findTotalRepair(column, totalRow, sum));
     return repairs.find(Boolean) ?? findWrongTotal(column, totalRow, nearestSum);
 }
 

@@ -18,32 +18,37 @@ function findExceptionalRows(columns) {
     );
 }
 
+/** Returns a Map from row to the first fault that `column` shows in that row. */
+function indexColumnFaults(column, exceptionalRows) {
+    const faultsByRow = new Map();
+    column.faults.forEach(({ row, fault }) => {
+        const isExcused = PATTERN_REASONS.includes(fault.reason) && exceptionalRows.includes(row);
+        if (!isExcused && !faultsByRow.has(row)) {
+            faultsByRow.set(row, fault);
+        }
+    });
+    return faultsByRow;
+}
+
 /**
  * Returns one Map from row to fault for each of `columns`. Faults do not depend on `reviewed`, so
  * confirming a cell never moves its flag to another cell.
  */
 export function collectFaults(columns, mismatches) {
-    const faultsByColumn = new Map(columns.map((column) => [column, new Map()]));
-    const hasFault = ({ column, row }) => faultsByColumn.get(column).has(row);
-    const addFault = (column, { row, fault }) => {
-        if (!hasFault({ column, row })) {
-            faultsByColumn.get(column).set(row, fault);
-        }
-    };
-
     const exceptionalRows = findExceptionalRows(columns);
-    columns.forEach((column) => {
-        column.faults
-            .filter(
-                ({ row, fault }) =>
-                    !(PATTERN_REASONS.includes(fault.reason) && exceptionalRows.includes(row)),
-            )
-            .forEach((entry) => addFault(column, entry));
-    });
-    // One misread cell can break several calculations; it is flagged once, and their results are not.
+    const faultsByColumn = new Map(
+        columns.map((column) => [column, indexColumnFaults(column, exceptionalRows)]),
+    );
+    const arithmeticFaults = new Set(mismatches.map(({ fault }) => fault));
+    const getFault = ({ column, row }) => faultsByColumn.get(column).get(row);
     mismatches.forEach((mismatch) => {
-        if (mismatch.isRepair || !mismatch.terms.some(hasFault)) {
-            addFault(mismatch.column, mismatch);
+        // One misread cell can break several calculations, and is flagged alone. An exact repair
+        // outweighs another term's odd pattern, but not that term's failure in an earlier check.
+        const isExplained = mismatch.terms
+            .map(getFault)
+            .some((fault) => (mismatch.isRepair ? arithmeticFaults.has(fault) : fault));
+        if (!isExplained && !getFault(mismatch)) {
+            faultsByColumn.get(mismatch.column).set(mismatch.row, mismatch.fault);
         }
     });
     return columns.map((column) => faultsByColumn.get(column));

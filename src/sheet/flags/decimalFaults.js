@@ -1,7 +1,7 @@
 /** Faults in numbers whose count of decimals differs from the rest of their column. */
 
 import { formatNumber } from '../formatNumber.js';
-import { selectNumber } from '../numbers.js';
+import { OTHER_SEPARATOR, selectNumber } from '../numbers.js';
 import { getMedian } from '../statistics.js';
 
 const MIN_REGULAR_COUNT = 3;
@@ -19,10 +19,7 @@ function rewriteNumber(value, number, format) {
 
 /** Finds "34.000" among "9,594" and "48,000". */
 function findSwappedSeparator(token, format) {
-    const swappedNumber = selectNumber(
-        token.candidates,
-        format.decimalSeparator === '.' ? ',' : '.',
-    );
+    const swappedNumber = selectNumber(token.candidates, OTHER_SEPARATOR[format.decimalSeparator]);
     const canSwap = format.decimalCount > 0 || format.groupSeparator !== '';
     if (!canSwap || swappedNumber?.decimalCount !== format.decimalCount) {
         return null;

@@ -3,6 +3,8 @@ import { findMode } from '../statistics.js';
 import { isNumberLike, isValueToken, parseCellText } from './parseCellText.js';
 
 const YEAR = /^(?:19|20)\d\d$/;
+/** A heading such as Q1 or S2, whose letter is not one of the commonly misread O and I. */
+const SHORT_LABEL = /^[A-HJ-NP-Z]\d$/;
 const MAX_HEADING_ROW_COUNT = 4;
 const MIN_UNIT_COUNT = 2;
 const MIN_UNIT_SHARE = 0.6;
@@ -33,7 +35,9 @@ function removeCommonUnit(tokens, hasHeader) {
 /** Returns the row of the first value: titles and header rows, a year among them, come before. */
 function findFirstValueRow(tokens, hasHeader) {
     const findNumberFrom = (start) =>
-        tokens.findIndex((token, row) => row >= start && isNumberLike(token));
+        tokens.findIndex(
+            (token, row) => row >= start && isNumberLike(token) && !SHORT_LABEL.test(token.text),
+        );
     const firstRow = findNumberFrom(hasHeader ? 1 : 0);
     if (firstRow < 0 || firstRow >= MAX_HEADING_ROW_COUNT || !YEAR.test(tokens[firstRow].text)) {
         return firstRow;
@@ -115,8 +119,9 @@ export function describeColumn(cells, hasHeader, previousColumn) {
         return column;
     }
     const numberTokens = tokens.slice(firstValueRow).filter((token) => token.kind === 'number');
-    // Words above the first number are headings only near the top; further down they are values.
-    const bodyTokens = tokens.slice(Math.min(firstValueRow, MAX_HEADING_ROW_COUNT));
+    // Words above the first number are headings only near the top, and if the numbers outnumber them.
+    const headingCount = Math.min(firstValueRow, MAX_HEADING_ROW_COUNT, numberTokens.length + 1);
+    const bodyTokens = tokens.slice(headingCount);
     if (!isNumericColumn(bodyTokens, numberTokens)) {
         return column;
     }

@@ -1,7 +1,7 @@
 /** Faults in the cells of a numeric column that do not parse as numbers. */
 
 import { formatNumber } from '../formatNumber.js';
-import { parseNumber } from '../numbers.js';
+import { OTHER_SEPARATOR, parseNumber } from '../numbers.js';
 import { countOccurrences } from '../statistics.js';
 import { LETTERS } from './lookalikes.js';
 import { isValueToken } from './parseCellText.js';
@@ -11,6 +11,11 @@ const LETTER = new RegExp(`[${LETTERS}]`);
 const ANNOTATED_NUMBER = /^(.*?\d%?)(?:\s*[*†‡§¹²³]+|\s*\(.+\)|\s+[^\d\s.,]\D*|[A-Za-z]{2,}\.?)$/;
 const RANGE_OR_RATIO = /\d\s?[-–—/:]\s?\d|\d\+$/;
 const DIGITS_AND_SEPARATORS = /^(\D*?)(\d[\d.,:;'’\s]*)(\D*)$/;
+/** Values that can stand among plain numbers on purpose: "A12", "12A" and the outline "1.2.1". */
+const NOTATIONS = [/^[A-Za-z]+-?\d+$/, /^[\d.,]+\s?[A-Za-z]+$/, /^\d\d?(?:\.\d\d?){2,}$/];
+const ONLY_MISREAD_LETTERS = /^[^A-Za-z]*(?:[OoIil][^A-Za-z]*)+$/;
+/** A double holds no more digits than this exactly. */
+const MAX_DIGIT_COUNT = 15;
 /** A notation that occurs this often in a column, and in this share of it, is intended. */
 const MIN_CONVENTION_COUNT = 2;
 const MIN_CONVENTION_SHARE = 0.1;
@@ -27,12 +32,19 @@ function repairSeparators(text, format) {
     const match = DIGITS_AND_SEPARATORS.exec(text);
     const fractionPattern = format.decimalCount > 0 ? `\\D*(\\d{${format.decimalCount}})` : '()';
     const groups =
-        match && new RegExp(`^(\\d+(?:\\D+\\d{3})*)${fractionPattern}\\D*$`).exec(match[2]);
-    if (!groups) {
+        match && new RegExp(`^(0|[1-9]\\d*(?:\\D+\\d{3})*)${fractionPattern}\\D*$`).exec(match[2]);
+    if (!groups || text.replace(/\D/g, '').length > MAX_DIGIT_COUNT) {
         return null;
     }
     const value = Number(`${groups[1].replace(/\D/g, '')}.${groups[2]}`);
-    const bareFormat = { ...format, prefix: match[1], suffix: match[3], isPercent: false };
+    const ownGroupSeparator = /\D/.test(groups[1]) ? OTHER_SEPARATOR[format.decimalSeparator] : '';
+    const bareFormat = {
+        ...format,
+        groupSeparator: format.groupSeparator || ownGroupSeparator,
+        prefix: match[1],
+        suffix: match[3],
+        isPercent: false,
+    };
     const repairedText = formatNumber(value, bareFormat);
     return parseNumber(repairedText, format.decimalSeparator) ? repairedText : null;
 }
@@ -62,10 +74,13 @@ function findFault(token, format) {
         const message = 'Punctuated differently from the other numbers';
         return { reason: 'wrongSeparator', message, suggestion };
     }
+    if (isAnnotatedNumber(text)) {
+        return null;
+    }
     if (hasSeveralNumbers(text)) {
         return { reason: 'severalNumbers', message: 'Two numbers in one cell', suggestion: null };
     }
-    if (!isMostlyDigits(text) || isAnnotatedNumber(text) || RANGE_OR_RATIO.test(text)) {
+    if (!isMostlyDigits(text) || RANGE_OR_RATIO.test(text)) {
         return null;
     }
     return LETTER.test(text)
@@ -77,23 +92,19 @@ function findFault(token, format) {
           };
 }
 
-/** Returns 'prefix' for "A12", 'suffix' for "12A" and null otherwise. */
-function getLetterPosition(text) {
-    if (/^[A-Za-z]+-?\d+$/.test(text)) {
-        return 'prefix';
-    }
-    return /^[\d.,]+\s?[A-Za-z]+$/.test(text) ? 'suffix' : null;
+function getNotation(text) {
+    return NOTATIONS.find((pattern) => pattern.test(text));
 }
 
 /**
- * Returns the letter positions that the column really has, as in house numbers 12, 12A, 12B and
- * 14C. Only letters other than O, I and l are evidence, since those three are misread so often.
+ * Returns the NOTATIONS that the column really has, as in house numbers 12, 12A and 14C. A text
+ * whose only letters are O, I and l is no evidence, since those are misread so often.
  */
-function findLetterConventions(texts, valueCount) {
-    const evidence = texts.filter((text) => /[A-HJ-NP-Za-hjkmnp-z]/.test(text));
+function findConventions(texts, valueCount) {
+    const evidence = texts.filter((text) => !ONLY_MISREAD_LETTERS.test(text));
     const minCount = Math.max(MIN_CONVENTION_COUNT, valueCount * MIN_CONVENTION_SHARE);
-    const counts = countOccurrences(evidence.map(getLetterPosition).filter(Boolean));
-    return [...counts.keys()].filter((position) => counts.get(position) >= minCount);
+    const counts = countOccurrences(evidence.map(getNotation).filter(Boolean));
+    return [...counts.keys()].filter((notation) => counts.get(notation) >= minCount);
 }
 
 /** Returns { row, fault } for each cell of a numeric `column` that looks like a misread number. */
@@ -104,12 +115,12 @@ export function findNonNumberFaults({ tokens, numbers, format, firstValueRow }) 
             rows.push(row);
         }
     });
-    const conventions = findLetterConventions(
+    const conventions = findConventions(
         rows.map((row) => tokens[row].text),
         tokens.length - firstValueRow,
     );
     return rows
-        .filter((row) => !conventions.includes(getLetterPosition(tokens[row].text)))
+        .filter((row) => !conventions.includes(getNotation(tokens[row].text)))
         .map((row) => ({ row, fault: findFault(tokens[row], format) }))
         .filter(({ fault }) => fault);
 }

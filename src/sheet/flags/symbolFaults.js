@@ -1,8 +1,9 @@
 /** Faults in the currency sign or the unit that accompanies a number. */
 
+import { countOccurrences } from '../statistics.js';
 import { isValueToken } from './parseCellText.js';
 
-const MIN_REGULAR_COUNT = 2;
+const MIN_GRAM_COUNT = 2;
 const GRAMS = /\d(\s?)g$/;
 const MISREAD_GRAMS = /^([<>]?\d+(?:[.,]\d+)?)\s?[9q]$/;
 /** Recognisers confuse these two signs; other mixtures of currencies are taken to be real. */
@@ -10,26 +11,26 @@ const CURRENCY_LOOKALIKES = ['£', '€'];
 
 /** Returns { row, fault } for each "€" in a numeric `column` of "£", and the reverse. */
 export function findCurrencyFaults({ tokens, numbers }) {
-    const rowsBySign = CURRENCY_LOOKALIKES.map((sign) => ({ sign, rows: [] }));
-    numbers.forEach((number, row) => {
-        if (number?.prefix) {
-            rowsBySign.find(({ sign }) => number.prefix[0] === sign)?.rows.push(row);
-        }
-    });
-    const [rare, regular] = rowsBySign.sort(
-        (first, second) => first.rows.length - second.rows.length,
+    const signs = numbers.map((number) => number?.prefix[0]);
+    const counts = countOccurrences(signs.filter(Boolean));
+    const [rareSign, regularSign] = [...counts.keys()].sort(
+        (first, second) => counts.get(first) - counts.get(second),
     );
-    if (regular.rows.length < MIN_REGULAR_COUNT || regular.rows.length === rare.rows.length) {
+    const isMisread =
+        counts.size === 2 &&
+        CURRENCY_LOOKALIKES.every((sign) => counts.has(sign)) &&
+        counts.get(regularSign) > counts.get(rareSign);
+    if (!isMisread) {
         return [];
     }
-    return rare.rows.map((row) => ({
-        row,
-        fault: {
-            reason: 'wrongCurrency',
-            message: `Most of this column is in ${regular.sign}`,
-            suggestion: tokens[row].text.replace(rare.sign, regular.sign),
-        },
-    }));
+    const createFault = (row) => ({
+        reason: 'wrongCurrency',
+        message: `Most of this column is in ${regularSign}`,
+        suggestion: tokens[row].text.replace(rareSign, regularSign),
+    });
+    return signs.flatMap((sign, row) =>
+        sign === rareSign ? [{ row, fault: createFault(row) }] : [],
+    );
 }
 
 /** Returns { row, fault } for each "0.59" or "0.5 q" in a `column` of values such as "0.3 g". */
@@ -44,7 +45,7 @@ export function findGramFaults({ cells, tokens, firstValueRow }) {
             unitlessRows.push(row);
         }
     });
-    if (gramRows.length < MIN_REGULAR_COUNT) {
+    if (gramRows.length < MIN_GRAM_COUNT) {
         return [];
     }
     const misreadRows = unitlessRows.filter((row) => MISREAD_GRAMS.test(tokens[row].text));

@@ -80,22 +80,20 @@ function isMeant({ steps, matchCount }, { values, format }) {
     return matchCount >= Math.max(required.matchCount, steps.length * required.matchShare);
 }
 
-/** Returns { operands, steps }, with `steps` in date order, or null if nothing is accumulated. */
-export function findBalanceRelation(balanceColumn, precedingColumns, totalRows) {
+/**
+ * Returns the { operands, steps } relations that hold in most steps, with `steps` in date order.
+ * Several tie when a sparse column's only amounts are in failing steps.
+ */
+export function findBalanceRelations(balanceColumn, precedingColumns, totalRows) {
     const balances = balanceColumn.values.slice();
     totalRows.forEach((row) => {
         balances[row] = NaN;
     });
     const oldestFirstRows = balances.map((_, row) => row).filter((row) => balances[row] !== null);
     const dateOrders = [oldestFirstRows, oldestFirstRows.slice().reverse()];
-    let best = null;
-    listOperandSets(precedingColumns.slice(-MAX_OPERAND_DISTANCE)).forEach((operands) => {
-        dateOrders.forEach((balanceRows) => {
-            const relation = testHypothesis(balances, balanceRows, operands);
-            if (relation && relation.matchCount > (best?.matchCount ?? 0)) {
-                best = relation;
-            }
-        });
-    });
-    return best && isMeant(best, balanceColumn) ? best : null;
+    const relations = listOperandSets(precedingColumns.slice(-MAX_OPERAND_DISTANCE))
+        .flatMap((operands) => dateOrders.map((rows) => testHypothesis(balances, rows, operands)))
+        .filter((relation) => relation && isMeant(relation, balanceColumn));
+    const bestMatchCount = Math.max(...relations.map((relation) => relation.matchCount));
+    return relations.filter((relation) => relation.matchCount === bestMatchCount);
 }

@@ -1,0 +1,84 @@
+import { buildColumn, buildTable, findFlags } from '../tableBuilders.js';
+
+const COUNTS = ['120', '85', '240', '77'];
+const PRICES = ['7.40', '3.10', '12.00', '1,209.95', '4.25'];
+const COMMA_PRICES = ['0,12', '0,31', '1,20', '0,08'];
+const THOUSANDS = ['9,594', '48,000', '950', '12,380'];
+const POUNDS = ['£1.29', '£1.47', '£3.50'];
+const WEIGHTS = ['2.3 g', '11.2 g', '6.5 g', '14.6 g'];
+
+test('a letter O among digits is explained in plain words', () => {
+    expect(findFlags(buildColumn([...COUNTS, '2O']))).toMatchObject([
+        { message: 'A letter O in a column of numbers', suggestion: '20' },
+    ]);
+});
+
+test.each([
+    ['6l', COUNTS, 'letterInNumber', '61'],
+    ['I2B', COUNTS, 'letterInNumber', '128'],
+    ['O', COUNTS, 'letterInNumber', '0'],
+    ['1x5', COUNTS, 'letterInNumber', null],
+    ['C0,05', COMMA_PRICES, 'letterInNumber', '<0,05'],
+    ['S5.00', ['$4.00', '$12.50'], 'letterInNumber', '$5.00'],
+    ['1O.5 g', WEIGHTS, 'letterInNumber', '10.5 g'],
+    ['1865', PRICES, 'lostSeparator', '18.65'],
+    ['045', COMMA_PRICES, 'lostSeparator', '0,45'],
+    ['235 g', WEIGHTS, 'lostSeparator', '23.5 g'],
+    ['7,45', PRICES, 'wrongSeparator', '7.45'],
+    ['7 45', PRICES, 'wrongSeparator', '7.45'],
+    ['1.204.50', PRICES, 'wrongSeparator', '1,204.50'],
+    ['1,20450', PRICES, 'wrongSeparator', '1,204.50'],
+    ['34.000', THOUSANDS, 'wrongSeparator', '34,000'],
+    ['12.50 13.10', PRICES, 'severalNumbers', null],
+    ['“3.20', PRICES, 'malformedNumber', null],
+    ['€1.43', POUNDS, 'wrongCurrency', '£1.43'],
+    ['0.59', WEIGHTS, 'misreadUnit', '0.5 g'],
+    ['16.4 q', WEIGHTS, 'misreadUnit', '16.4 g'],
+    ['0742', ['00741', '00743', '01200', '00090'], 'wrongShape', null],
+])('%s among %j is flagged as %s with suggestion %s', (text, others, reason, suggestion) => {
+    expect(findFlags(buildColumn([...others, text]))).toMatchObject([{ text, reason, suggestion }]);
+});
+
+test.each([
+    ['a detection limit', [...COMMA_PRICES, '<0,05']],
+    ['codes with leading zeros', ['00742', '00743', '10200', '00009']],
+    ['placeholders', [...COUNTS, '-', 'n/a', '…']],
+    ['a word in the position of a value', [...COUNTS, 'sold out']],
+    ['footnote marks', [...COUNTS, '45*', '107 (1)']],
+    ['a value with a unit', [...COUNTS, '12 boxes']],
+    ['a range', [...COUNTS, '10-12']],
+    ['house numbers with letters', [...COUNTS, '12A', '12B']],
+    ['outline numbers', ['1', '1.1', '1.1.1', '1.1.2', '1.2', '2']],
+    ['litres', ['5l', '10l', '6l']],
+    ['mixed units', ['864 kJ', '2.3 g', '11.2 g', '6.5 g', '128 mg']],
+    ['numbers without trailing zeros', ['12.5', '13.1', '9.8', '11.4', '12']],
+    ['percentages that end in 100', ['12.5', '30.1', '17.4', '40.0', '100']],
+    ['thousands grouped by a point', ['1.204', '950', '12.380', '7.000']],
+    ['several currencies', [...POUNDS, '$4.00', '€2.10']],
+])('a column with %s has no flags', (_, texts) => {
+    expect(findFlags(buildColumn(texts))).toEqual([]);
+});
+
+describe('rows that are not data', () => {
+    const DATA_LINES = [
+        'North | 7.40 | 8.15',
+        'South | 3.10 | 2.95',
+        'East | 12.00 | 11.60',
+        'West | 9.95 | 9.05',
+    ];
+
+    test.each([
+        [
+            'a title and two header rows',
+            ['Costs by site | Q1 | ', 'Site | Cost | Cost', ' | 2025 | 2026', ...DATA_LINES],
+        ],
+        [
+            'a repeated header of years',
+            ['Site | 2025 | 2026', ...DATA_LINES, 'Depot | 2025 | 2026'],
+        ],
+        ['a row of sample sizes', ['Site | A | B', ...DATA_LINES, 'Responses | 1200 | 1350']],
+        ['a footnote', ['Site | A | B', ...DATA_LINES, '1) Estimated | Source: survey of 2026 | ']],
+    ])('%s are not flagged', (_, lines) => {
+        expect(findFlags(buildTable(lines, { headerRow: false }))).toEqual([]);
+    });
+});
