@@ -61,7 +61,7 @@ export function analyseTable(table, previousAnalysis) {
         table,
         columns,
         arithmetic,
-        faults: collectFaults(columns, arithmetic.mismatches),
+        faults: collectFaults(columns, arithmetic),
         cutoffs: getConfidenceCutoffs(table.rows),
     };
 }

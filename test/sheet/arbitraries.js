@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getEditRestriction } from '../../src/sheet/edits.js';
 import { commitEdit, createHistory } from '../../src/sheet/history.js';

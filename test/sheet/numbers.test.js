@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatNumber } from '../../src/sheet/formatNumber.js';
 import { detectDecimalSeparator, parseNumber } from '../../src/sheet/numbers.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { analyseTable, countFlags, getFlag } from '../../src/sheet/analyseTable.js';
 import { applyEdit } from '../../src/sheet/edits.js';

@@ -50,8 +50,8 @@ function checkColumn(column, precedingColumns, labelledRows, previous) {
 }
 
 /**
- * Returns { mismatches, checksByColumn } for the analysed `columns`. Passing the result back as
- * `previous` skips each check whose columns are the same objects.
+ * Returns { mismatches, totalRows, checksByColumn } for the analysed `columns`. Passing the result
+ * back as `previous` skips each check whose columns are the same objects.
  */
 export function checkArithmetic(columns, previous) {
     const labelledRows = collectLabelledRows(columns);
@@ -71,6 +71,7 @@ export function checkArithmetic(columns, previous) {
             ...checks.flatMap(({ balances }) => balances.result),
             ...selectTotalMismatches(totalChecks, labelledRows.certainTotalRows),
         ],
+        totalRows: labelledRows.certainTotalRows,
         checksByColumn: new Map(numericColumns.map((column, index) => [column, checks[index]])),
     };
 }

@@ -11,7 +11,7 @@ import {
 } from './misreadings.js';
 
 const REASON = 'totalMismatch';
-/** Integer totals below this are counts, which are not rounded. */
+/** Integer totals below this are taken to sum counts, which are not rounded. */
 const MIN_ROUNDED_INTEGER = 99;
 /** A total that is further than this factor from the sum is taken to be some other figure. */
 const MAX_TOTAL_RATIO = 2;
@@ -50,7 +50,7 @@ function isCount({ value, decimalCount, isPercent }) {
 /** Allows about three standard deviations of the error that rounding each addend causes. */
 function getTolerance(total, addendCount) {
     if (isCount(total)) {
-        return EPSILON;
+        return getUnit(0) / 2 + EPSILON;
     }
     const unitCount = Math.floor(Math.min((addendCount + 1) / 2, Math.sqrt(addendCount + 1)));
     return unitCount * getUnit(total.decimalCount) + EPSILON;

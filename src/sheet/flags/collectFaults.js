@@ -3,7 +3,7 @@ import { countOccurrences } from '../statistics.js';
 /** Reasons that compare a cell with its column, and so do not apply to a row of another kind. */
 const PATTERN_REASONS = ['lostSeparator', 'wrongShape', 'malformedNumber'];
 
-/** Returns the rows in which most numbers break their column's pattern: years, counts, totals. */
+/** Returns the rows in which most numbers break their column's pattern: years or sample sizes. */
 function findExceptionalRows(columns) {
     const numericColumns = columns.filter((column) => column.isNumeric);
     const faultCounts = countOccurrences(
@@ -19,10 +19,13 @@ function findExceptionalRows(columns) {
 }
 
 /** Returns a Map from row to the first fault that `column` shows in that row. */
-function indexColumnFaults(column, exceptionalRows) {
+function indexColumnFaults(column, exceptionalRows, totalRows) {
     const faultsByRow = new Map();
     column.faults.forEach(({ row, fault }) => {
-        const isExcused = PATTERN_REASONS.includes(fault.reason) && exceptionalRows.includes(row);
+        // A total is larger than its column and often round; the arithmetic judges its separator.
+        const isExcused =
+            (fault.reason === 'lostSeparator' && totalRows.includes(row)) ||
+            (PATTERN_REASONS.includes(fault.reason) && exceptionalRows.includes(row));
         if (!isExcused && !faultsByRow.has(row)) {
             faultsByRow.set(row, fault);
         }
@@ -34,10 +37,10 @@ function indexColumnFaults(column, exceptionalRows) {
  * Returns one Map from row to fault for each of `columns`. Faults do not depend on `reviewed`, so
  * confirming a cell never moves its flag to another cell.
  */
-export function collectFaults(columns, mismatches) {
+export function collectFaults(columns, { mismatches, totalRows }) {
     const exceptionalRows = findExceptionalRows(columns);
     const faultsByColumn = new Map(
-        columns.map((column) => [column, indexColumnFaults(column, exceptionalRows)]),
+        columns.map((column) => [column, indexColumnFaults(column, exceptionalRows, totalRows)]),
     );
     const arithmeticFaults = new Set(mismatches.map(({ fault }) => fault));
     const getFault = ({ column, row }) => faultsByColumn.get(column).get(row);

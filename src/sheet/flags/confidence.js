@@ -7,8 +7,8 @@ import { LETTERS } from './lookalikes.js';
  * one wrong letter barely moves a word's score, and no other rule can check it.
  */
 const OUTLIER_RULES = {
-    medium: { factor: 4, minWordDoubt: 0.04, minFigureDoubt: 0.15 },
-    high: { factor: 3, minWordDoubt: 0.02, minFigureDoubt: 0.05 },
+    medium: { factor: 3, minWordDoubt: 0.04, minFigureDoubt: 0.15 },
+    high: { factor: 2, minWordDoubt: 0.02, minFigureDoubt: 0.05 },
 };
 const WORD = new RegExp(`[${LETTERS}]{2}`);
 /** Vision reports three confidence levels, and correct text often has the middle one. */
@@ -16,8 +16,9 @@ const MIN_LEVEL_COUNT = 6;
 const BIN_COUNT = 1000;
 
 /**
- * Returns the median confidence, or null if the recogniser reports too few levels to rank cells.
- * A corrected cell counts as confidence 0, so correcting a doubtful cell leaves the median as it is.
+ * Returns the median confidence of the text that was read, or null if the recogniser reports too
+ * few levels to rank cells. A corrected cell counts as 0, so that correcting a doubtful cell does
+ * not raise the median and flag another.
  */
 function getMedianConfidence(rows) {
     const histogram = new Uint16Array(BIN_COUNT + 1);
@@ -25,8 +26,8 @@ function getMedianConfidence(rows) {
     for (const cells of rows) {
         for (let col = 0; col < cells.length; col++) {
             const { confidence, bbox } = cells[col];
-            if (confidence !== null || bbox !== null) {
-                histogram[(confidence * BIN_COUNT) | 0]++;
+            if (confidence === null ? bbox !== null : confidence > 0) {
+                histogram[((confidence ?? 0) * BIN_COUNT) | 0]++;
                 cellCount++;
             }
         }

@@ -9,6 +9,7 @@ import { isValueToken } from './parseCellText.js';
 const LETTER = new RegExp(`[${LETTERS}]`);
 /** A number followed by a footnote mark, a remark in brackets or a unit. */
 const ANNOTATED_NUMBER = /^(.*?\d%?)(?:\s*[*†‡§¹²³]+|\s*\(.+\)|\s+[^\d\s.,]\D*|[A-Za-z]{2,}\.?)$/;
+const MARKED_NUMBER = /^[*†‡§]+(.+)$/;
 const RANGE_OR_RATIO = /\d\s?[-–—/:]\s?\d|\d\+$/;
 const DIGITS_AND_SEPARATORS = /^(\D*?)(\d[\d.,:;'’\s]*)(\D*)$/;
 /** Values that can stand among plain numbers on purpose: "A12", "12A" and the outline "1.2.1". */
@@ -59,7 +60,7 @@ function isMostlyDigits(text) {
 }
 
 function isAnnotatedNumber(text) {
-    const match = ANNOTATED_NUMBER.exec(text);
+    const match = ANNOTATED_NUMBER.exec(text) ?? MARKED_NUMBER.exec(text);
     return match !== null && parseNumber(match[1], null) !== null;
 }
 

@@ -7,6 +7,7 @@ const buildReceipt = (...lines) => buildTable([...ITEM_LINES, ...lines]);
 test.each([
     ['a total', ['Total | 63.60']],
     ['a total that is off by rounding', ['Total | 63.61']],
+    ['a total that is rounded to a whole number', ['Total | 64']],
     ['a subtotal, tax and a total', ['Subtotal | 63.60', 'VAT | 12.72', 'Total due | 76.32']],
     ['an unsigned discount', ['Subtotal | 63.60', 'Discount | 5.00', 'Total | 58.60']],
     ['tax that is included', ['Subtotal | 63.60', 'VAT included | 10.60', 'Total | 63.60']],
@@ -44,6 +45,12 @@ test('a lost sign is repaired in the notation of the column', () => {
 test('a lost decimal point is repaired', () => {
     const table = buildTable(['Item | Cost', 'Paper | 12.50', 'Pens | 310', 'Total | 15.60']);
     expect(findFlags(table)).toMatchObject([{ text: '310', suggestion: '3.10' }]);
+});
+
+test('a lost decimal point in the total itself is repaired', () => {
+    expect(findFlags(buildReceipt('Total | 6360'))).toMatchObject([
+        { text: '6360', suggestion: '63.60' },
+    ]);
 });
 
 test('the only cell with a lookalike digit that fits is repaired', () => {

@@ -38,6 +38,15 @@ test('a number must score lower than a word to be an outlier', () => {
     expect(findFlaggedConfidences(table, 'medium')).toEqual([0.8]);
 });
 
+test('unread marks do not hide an outlier among the words that were read', () => {
+    const table = buildScoredColumn([...GRADED_CONFIDENCES, 0.93]);
+    const unreadCell = { ...table.rows[0][0], text: '', confidence: 0 };
+    const rows = table.rows.map((cells) => [...cells, unreadCell, unreadCell]);
+    expect(findFlags({ ...table, rows }).filter(({ col }) => col === 0)).toMatchObject([
+        { row: 7 },
+    ]);
+});
+
 test('the low threshold ignores outliers', () => {
     expect(findFlags(buildScoredColumn([...GRADED_CONFIDENCES, 0.6]), 'low')).toEqual([]);
 });

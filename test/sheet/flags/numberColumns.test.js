@@ -44,7 +44,7 @@ test.each([
     ['codes with leading zeros', ['00742', '00743', '10200', '00009']],
     ['placeholders', [...COUNTS, '-', 'n/a', '…']],
     ['a word in the position of a value', [...COUNTS, 'sold out']],
-    ['footnote marks', [...COUNTS, '45*', '107 (1)']],
+    ['footnote marks', [...COUNTS, '45*', '*12', '107 (1)']],
     ['a value with a unit', [...COUNTS, '12 boxes']],
     ['a range', [...COUNTS, '10-12']],
     ['house numbers with letters', [...COUNTS, '12A', '12B']],
