@@ -6,6 +6,12 @@ const MIN_CONTRAST_TO_NOISE = 1.4;
 /** The variance that noise explains, as a multiple of its square. */
 const NOISE_VARIANCE_FACTOR = 1.5;
 const MAX_ROUGHNESS = 0.8;
+/** Relative to the squared contrast. A steeper trend is the end of a stroke, such as a 1. */
+const MAX_DRIFT_VARIANCE = 0.08;
+/** The sum of the squared distances of a strip's pixels from its middle. */
+const POSITION_SQUARE_SUM = (STRIP_WIDTH ** 3 - STRIP_WIDTH) / 12;
+/** A printed edge loses half its gradient within this many pixels; a shadow's border does not. */
+const MAX_EDGE_RADIUS = 3;
 
 /**
  * Returns, for each strip of `scan`, the points where the brightness changes across the strip:
@@ -59,6 +65,7 @@ function findPeaks(strip, { acrossLength, acrossStride }, gradients) {
         const before = sign * gradients[across - 1];
         const after = sign * gradients[across + 1];
         if (peak < before || peak <= after) continue;
+        if (isGradual(gradients, across)) continue;
         const contrast = peak / STRIP_WIDTH;
         const roughness = measureRoughness(strip, across, acrossStride, contrast);
         if (roughness > MAX_ROUGHNESS) continue;
@@ -74,19 +81,31 @@ function findPeaks(strip, { acrossLength, acrossStride }, gradients) {
     return points;
 }
 
+function isGradual(gradients, across) {
+    return (
+        gradients[across - MAX_EDGE_RADIUS] / gradients[across] > 0.5 &&
+        gradients[across + MAX_EDGE_RADIUS] / gradients[across] > 0.5
+    );
+}
+
 /**
  * Returns the standard deviation of the contrast along the strip, less the noise, relative to its
- * mean: near 0 on a rule, and high on the top or the baseline of letters.
+ * mean: near 0 on a rule, and high on the top or the baseline of letters. A mild linear trend is left
+ * out, because a sharp, tilted rule drifts between the rows of pixels.
  */
 function measureRoughness({ pixels, noise, offsets, origin }, across, acrossStride, contrast) {
     const centreIndex = origin + across * acrossStride;
     let squareSum = 0;
+    let trend = 0;
     for (let offsetIndex = 0; offsetIndex < STRIP_WIDTH; offsetIndex++) {
         const index = centreIndex + offsets[offsetIndex];
         const difference = pixels[index + acrossStride] - pixels[index - acrossStride];
         squareSum += difference * difference;
+        trend += difference * (offsetIndex - (STRIP_WIDTH >> 1));
     }
-    const variance = squareSum / STRIP_WIDTH - contrast * contrast;
+    const trendVariance = (trend * trend) / (POSITION_SQUARE_SUM * STRIP_WIDTH);
+    const driftVariance = Math.min(trendVariance, MAX_DRIFT_VARIANCE * contrast * contrast);
+    const variance = squareSum / STRIP_WIDTH - contrast * contrast - driftVariance;
     const excessVariance = variance - NOISE_VARIANCE_FACTOR * noise * noise;
     return excessVariance > 0 ? Math.sqrt(excessVariance) / contrast : 0;
 }

@@ -4,6 +4,8 @@ const GREY_LEVEL_COUNT = 256;
 /** The distance from a pixel to the background that it is compared with: text heights, pixels. */
 const STROKE_RADIUS = 0.15;
 const MIN_STROKE_RADIUS = 2;
+/** A second sample, this many radii away, reaches beyond a bullet or a filled check box. */
+const FAR_SAMPLE_FACTOR = 3;
 
 /**
  * Returns the connected components of ink inside `quad` and outside `image.mask`, each as an array
@@ -47,16 +49,16 @@ function getMedianLevel({ pixels, mask }, spans) {
     return level;
 }
 
-/** Returns the lesser contrast of the two sides, each sampled at one and at two times `offset`. */
+/** Returns the lesser contrast of the two sides, each sampled at `offset` and further out. */
 function measureStroke(image, index, sign, offset) {
     return Math.min(
         Math.max(
             getContrast(image, index, sign, offset),
-            getContrast(image, index, sign, 2 * offset),
+            getContrast(image, index, sign, FAR_SAMPLE_FACTOR * offset),
         ),
         Math.max(
             getContrast(image, index, sign, -offset),
-            getContrast(image, index, sign, -2 * offset),
+            getContrast(image, index, sign, -FAR_SAMPLE_FACTOR * offset),
         ),
     );
 }

@@ -14,7 +14,9 @@ import { selectRuleEdges } from './selectRuleEdges.js';
 const HORIZONTAL_LIMITS = { minLength: 2, maxSlopeDeviation: 0.2 };
 const VERTICAL_LIMITS = { minLength: 1.3, maxSlopeDeviation: 0.4 };
 /** No text fits between edges that are closer than this many text heights. */
-const MAX_MERGE_DISTANCE = 0.5;
+const MERGE_DISTANCE = 0.5;
+/** Blur keeps the two edges of even the thinnest rule nearly this many pixels apart. */
+const MIN_MERGE_DISTANCE = 3.5;
 
 /**
  * Finds the rules of a table, dark or light, and the borders of its shaded bands.
@@ -46,7 +48,8 @@ function findParallelLines(image, angle, limits) {
     const scan = createScan(image, angle);
     const chains = linkEdgePoints(findEdgePoints(image, scan), image, scan);
     const edges = chains.flatMap((points) => selectRuleEdges(points, image, scan, limits));
-    const lines = mergeEdges(edges, scan.stripCount, MAX_MERGE_DISTANCE * image.textSize);
+    const mergeDistance = Math.max(MIN_MERGE_DISTANCE, MERGE_DISTANCE * image.textSize);
+    const lines = mergeEdges(edges, scan.stripCount, mergeDistance);
     return {
         lines: lines.map((line) => createPolyline(scan, line)),
         edges: edges.map((edge) => createPolyline(scan, edge)),

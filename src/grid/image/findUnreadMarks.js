@@ -12,7 +12,7 @@ const TEXT_PADDING_ACROSS = 0.05;
 const REGION_INSET = 0.15;
 /** In pixels. A rule is blurred beyond its edges, and runs on beyond their last points. */
 const EDGE_RADIUS = 1.5;
-const EDGE_EXTENSION = 8;
+const EDGE_EXTENSION = 6;
 /** An edge is practically straight over this many of its points. */
 const SEGMENT_POINT_COUNT = 5;
 

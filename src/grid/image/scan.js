@@ -36,9 +36,21 @@ export function getPixelIndex({ alongStride, acrossStride }, stripIndex, across)
     return along * alongStride + Math.floor(across) * acrossStride;
 }
 
-/** Converts `{ firstStripIndex, positions }`, one `across` a strip, to normalised points. */
-export function createPolyline(scan, { firstStripIndex, positions }) {
-    return positions.map((across, index) =>
-        scan.createPoint((firstStripIndex + index + 0.5) * STRIP_WIDTH, across),
-    );
+/**
+ * Converts `{ firstStripIndex, positions }`, one `across` a strip, to normalised points: the middle
+ * of each strip, and the outer borders of the first and the last.
+ */
+export function createPolyline({ slope, createPoint }, { firstStripIndex, positions }) {
+    const start = firstStripIndex * STRIP_WIDTH;
+    const halfRise = (slope * STRIP_WIDTH) / 2;
+    return [
+        createPoint(start, positions[0] - halfRise),
+        ...positions.map((across, index) =>
+            createPoint(start + (index + 0.5) * STRIP_WIDTH, across),
+        ),
+        createPoint(
+            start + positions.length * STRIP_WIDTH,
+            positions[positions.length - 1] + halfRise,
+        ),
+    ];
 }

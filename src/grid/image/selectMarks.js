@@ -5,9 +5,9 @@ const MIN_INK_AREA = 0.005;
 const MIN_PIXEL_COUNT = 2;
 /** Ink that mostly borders on the mask is the fringe of a rule or of a neighbouring word. */
 const MAX_BORDERING_SHARE = 0.55;
-/** The thickness of a piece of a rule: in text heights, and at least in pixels. */
-const RULE_THICKNESS = 0.2;
-const MIN_RULE_THICKNESS = 3;
+/** The thickness of a piece of a rule: in text heights, plus the pixels that blur adds. */
+const MAX_RULE_THICKNESS = 0.2;
+const BLUR_THICKNESS = 1;
 /** In text heights: longer than a few dashes, and taller than a digit. */
 const MIN_RULE_WIDTH = 2;
 const MIN_RULE_HEIGHT = 1.2;
@@ -53,7 +53,7 @@ function projectComponent(component, { width }, angle) {
  * and lines to write on, which findRulingLines does not report.
  */
 function findRulePieces(shapes, { textSize }, lengthAxis, thicknessAxis, minLength) {
-    const maxThickness = Math.max(MIN_RULE_THICKNESS, RULE_THICKNESS * textSize);
+    const maxThickness = MAX_RULE_THICKNESS * textSize + BLUR_THICKNESS;
     const thinShapes = shapes.filter(
         (shape) => shape[thicknessAxis].end - shape[thicknessAxis].start <= maxThickness,
     );

@@ -8,7 +8,7 @@ const MIN_CONTRAST_TO_NOISE = 2.8;
 const MAX_CONTRAST_RATIO = 4;
 
 /** Each strip scores from -1 to 1: above 0 when it is less rough than NEUTRAL_ROUGHNESS. */
-const NEUTRAL_ROUGHNESS = 0.4;
+const NEUTRAL_ROUGHNESS = 0.33;
 const ROUGHNESS_RANGE = 0.15;
 const OUTLIER_SCORE = -0.5;
 const GAP_SCORE = -1;
