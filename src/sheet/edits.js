@@ -92,7 +92,7 @@ function confirmCol(table, { col }) {
     );
 }
 
-/** Maps each edit type to its operation. An insert's index is the index of the new row or column. */
+/** Maps each edit type to its operation. An insert's index is that of the new row or column. */
 const OPERATIONS = {
     cellEdit: editCell,
     rowInsert: insertRow,

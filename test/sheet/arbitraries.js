@@ -25,10 +25,19 @@ const SEED_TABLES = [
     ],
 ].map((lines) => buildTable(lines));
 
-const EDIT_TYPES =
-    'cellEdit rowInsert rowDelete colInsert colDelete merge rowMerge colSplit rowShift colConfirm headerToggle'.split(
-        ' ',
-    );
+const EDIT_TYPES = [
+    'cellEdit',
+    'rowInsert',
+    'rowDelete',
+    'colInsert',
+    'colDelete',
+    'merge',
+    'rowMerge',
+    'colSplit',
+    'rowShift',
+    'colConfirm',
+    'headerToggle',
+];
 
 const index = fc.nat(100);
 const text = fc.oneof(

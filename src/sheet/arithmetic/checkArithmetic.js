@@ -27,7 +27,7 @@ function haveSameItems(first, second) {
     return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
-/** Returns `previous` if it was computed from the same `inputs`, or else a new { inputs, result }. */
+/** Returns `previous` if it has the same `inputs`, or else a new { inputs, result }. */
 function computeIfChanged(previous, inputs, compute) {
     return previous && haveSameItems(previous.inputs, inputs)
         ? previous

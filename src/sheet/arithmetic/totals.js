@@ -93,7 +93,8 @@ function findTotalRepair(column, totalRow, sum) {
     const terms = createTerms(column, totalRow, sum);
     const repair = findLikeliestRepair(terms, isAverage ? lostSign : otherDigit);
     const sumText = formatCellValue(terms[0], sum.value);
-    const message = `The column adds up to ${sumText}, but its total is ${column.tokens[totalRow].text}`;
+    const totalText = column.tokens[totalRow].text;
+    const message = `The column adds up to ${sumText}, but its total is ${totalText}`;
     return repair && createRepairMismatch(repair, terms, { reason: REASON, message });
 }
 
@@ -162,9 +163,9 @@ export function checkTotals(column, { totalRows, certainTotalRows, deductionRows
 }
 
 /**
- * Returns the mismatches of `checks`, the checkTotals results of all columns, in rows that are meant
- * to be sums: the row holds in as many columns as it fails, or it fails in just one more and is
- * among `certainRows`. A row that fails widely sums other rows, as with "of which" items.
+ * Returns the mismatches of `checks`, the checkTotals results of all columns, in rows that are
+ * meant to be sums: the row holds in as many columns as it fails, or it fails in just one more and
+ * is among `certainRows`. A row that fails widely sums other rows, as with "of which" items.
  */
 export function selectTotalMismatches(checks, certainRows) {
     const failureLeads = new Map();

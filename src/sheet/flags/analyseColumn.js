@@ -1,6 +1,6 @@
 import { findDecimalFaults } from './decimalFaults.js';
 import { describeColumn } from './describeColumn.js';
-import { findNonNumberFaults } from './nonNumberFaults.js';
+import { findJoinedNumbers, findNonNumberFaults } from './nonNumberFaults.js';
 import { findShapeFaults } from './shapeFaults.js';
 import { findSpellingFaults } from './spellingFaults.js';
 import { findCurrencyFaults, findGramFaults } from './symbolFaults.js';
@@ -15,6 +15,7 @@ function findNumberFaults(column) {
     const isCodeColumn = column.numbers.some((number) => number?.hasLeadingZero);
     return [
         ...findNonNumberFaults(column),
+        ...findJoinedNumbers(column),
         ...findDecimalFaults(column),
         ...findCurrencyFaults(column),
         ...(isCodeColumn ? findShapeFaults(column) : []),

@@ -86,6 +86,13 @@ function isUnread(cell) {
     return cell.text === '' && cell.confidence === 0;
 }
 
+/** Among plain integers, a year that looks like a heading may be the first value instead. */
+function getHeadingValue(token, { decimalCount, groupSeparator }, isMarkedHeader) {
+    const mayBeValue =
+        !isMarkedHeader && token.kind === 'number' && decimalCount === 0 && groupSeparator === '';
+    return mayBeValue ? NaN : null;
+}
+
 /** Returns the cell's term in a sum: null if it has none, NaN if it has one that is unknown. */
 function getValue(cell, token, number) {
     if (number) {
@@ -119,7 +126,7 @@ export function describeColumn(cells, hasHeader, previousColumn) {
         return column;
     }
     const numberTokens = tokens.slice(firstValueRow).filter((token) => token.kind === 'number');
-    // Words above the first number are headings only near the top, and if the numbers outnumber them.
+    // Words above the first number are headings only near the top, and if numbers outnumber them.
     const headingCount = Math.min(firstValueRow, MAX_HEADING_ROW_COUNT, numberTokens.length + 1);
     const bodyTokens = tokens.slice(headingCount);
     if (!isNumericColumn(bodyTokens, numberTokens)) {
@@ -131,6 +138,7 @@ export function describeColumn(cells, hasHeader, previousColumn) {
     const numbers = tokens.map((token, row) =>
         row < firstValueRow ? null : selectNumber(token.candidates, decimalSeparator),
     );
+    const format = describeFormat(tokens, numbers, decimalSeparator);
     const isHeading = (row) => row < firstValueRow && tokens[row].kind !== 'blank';
     return {
         ...column,
@@ -138,9 +146,11 @@ export function describeColumn(cells, hasHeader, previousColumn) {
         firstValueRow,
         numbers,
         values: cells.map((cell, row) =>
-            isHeading(row) ? null : getValue(cell, tokens[row], numbers[row]),
+            isHeading(row)
+                ? getHeadingValue(tokens[row], format, hasHeader && row === 0)
+                : getValue(cell, tokens[row], numbers[row]),
         ),
         unreadRows: cells.map((_, row) => row).filter((row) => isUnread(cells[row])),
-        format: describeFormat(tokens, numbers, decimalSeparator),
+        format,
     };
 }

@@ -1,4 +1,4 @@
-/** Faults in the cells of a numeric column that do not parse as numbers. */
+/** Faults in the cells of a numeric column that do not hold one well-formed number. */
 
 import { formatNumber } from '../formatNumber.js';
 import { OTHER_SEPARATOR, parseNumber } from '../numbers.js';
@@ -20,6 +20,13 @@ const MAX_DIGIT_COUNT = 15;
 /** A notation that occurs this often in a column, and in this share of it, is intended. */
 const MIN_CONVENTION_COUNT = 2;
 const MIN_CONVENTION_SHARE = 0.1;
+/** A number that is this many times the largest other one is two numbers if it has a space. */
+const MIN_JOINED_NUMBER_RATIO = 100;
+const SEVERAL_NUMBERS_FAULT = {
+    reason: 'severalNumbers',
+    message: 'Two numbers in one cell',
+    suggestion: null,
+};
 
 function describeLookalike({ text, repairedText }) {
     const character = [...text].find((item, index) => item !== repairedText[index]);
@@ -28,7 +35,7 @@ function describeLookalike({ text, repairedText }) {
         : `A “${character}” in a column of numbers`;
 }
 
-/** Rewrites "1.204.50", "1,20450" or "7 40" with the column's separators, if its digit groups allow it. */
+/** Rewrites "1.204.50", "1,20450" or "7 40" with the column's separators, or returns null. */
 function repairSeparators(text, format) {
     const match = DIGITS_AND_SEPARATORS.exec(text);
     const fractionPattern = format.decimalCount > 0 ? `\\D*(\\d{${format.decimalCount}})` : '()';
@@ -79,7 +86,7 @@ function findFault(token, format) {
         return null;
     }
     if (hasSeveralNumbers(text)) {
-        return { reason: 'severalNumbers', message: 'Two numbers in one cell', suggestion: null };
+        return SEVERAL_NUMBERS_FAULT;
     }
     if (!isMostlyDigits(text) || RANGE_OR_RATIO.test(text)) {
         return null;
@@ -124,4 +131,21 @@ export function findNonNumberFaults({ tokens, numbers, format, firstValueRow }) 
         .filter((row) => !conventions.includes(getNotation(tokens[row].text)))
         .map((row) => ({ row, fault: findFault(tokens[row], format) }))
         .filter(({ fault }) => fault);
+}
+
+/** Finds "120 340" among small numbers, where it parses as one number grouped by a space. */
+export function findJoinedNumbers({ tokens, numbers, format }) {
+    if (format.groupSeparator !== ' ') {
+        return [];
+    }
+    const groupedRows = numbers.flatMap((number, row) => (number?.isGrouped ? [row] : []));
+    const ungroupedValues = numbers
+        .filter((number) => number && !number.isGrouped)
+        .map(({ value }) => value);
+    const minJoinedValue = Math.max(...ungroupedValues) * MIN_JOINED_NUMBER_RATIO;
+    const isJoined = (row) =>
+        numbers[row].value > minJoinedValue && hasSeveralNumbers(tokens[row].text);
+    return groupedRows.length < ungroupedValues.length && groupedRows.every(isJoined)
+        ? groupedRows.map((row) => ({ row, fault: SEVERAL_NUMBERS_FAULT }))
+        : [];
 }

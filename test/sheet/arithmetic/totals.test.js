@@ -26,6 +26,17 @@ test.each([
     expect(findFlags(buildReceipt(...lines))).toEqual([]);
 });
 
+test('a first item that looks like a year does not break the total', () => {
+    const table = buildTable([
+        'Item | Count',
+        'Bolts | 2000',
+        'Nuts | 15000',
+        'Pins | 320',
+        'Total | 17320',
+    ]);
+    expect(findFlags(table)).toEqual([]);
+});
+
 test('a total above its items is checked', () => {
     const table = buildTable([ITEM_LINES[0], 'Total | 70.25', ...ITEM_LINES.slice(1)]);
     expect(findFlags(table)).toMatchObject([{ text: '70.25', reason: 'totalMismatch' }]);

@@ -29,6 +29,7 @@ test.each([
     ['1.204.50', PRICES, 'wrongSeparator', '1,204.50'],
     ['1,20450', PRICES, 'wrongSeparator', '1,204.50'],
     ['34.000', THOUSANDS, 'wrongSeparator', '34,000'],
+    ['120 340', COUNTS, 'severalNumbers', null],
     ['12.50 13.10', PRICES, 'severalNumbers', null],
     ['“3.20', PRICES, 'malformedNumber', null],
     ['€1.43', POUNDS, 'wrongCurrency', '£1.43'],
@@ -54,6 +55,7 @@ test.each([
     ['numbers without trailing zeros', ['12.5', '13.1', '9.8', '11.4', '12']],
     ['percentages that end in 100', ['12.5', '30.1', '17.4', '40.0', '100']],
     ['thousands grouped by a point', ['1.204', '950', '12.380', '7.000']],
+    ['thousands grouped by a space', [...COUNTS, '1 200', '60 000']],
     ['several currencies', [...POUNDS, '$4.00', '€2.10']],
 ])('a column with %s has no flags', (_, texts) => {
     expect(findFlags(buildColumn(texts))).toEqual([]);
