@@ -7,7 +7,8 @@ import { findColumns } from './columns/findColumns.js';
 import { findPhrases } from './columns/findPhrases.js';
 import { deskewPage } from './deskew/deskewPage.js';
 import { QUARTER_TURN } from './geometry.js';
-import { assignRows } from './rows/assignRows.js';
+import { describeTextRows } from './rows/describeTextRows.js';
+import { findRows } from './rows/findRows.js';
 import { joinWrappedLines } from './rows/joinWrappedLines.js';
 import { groupTextRows } from './text/groupTextRows.js';
 
@@ -27,10 +28,11 @@ export function buildGrid({ lines, imageSize, cropCorners = null, greyImage = nu
 
     const phraseRows = findPhrases(groupTextRows(page.wordsByLine), page.verticalRulings);
     const columns = findColumns(phraseRows);
-    const textRows = assignColumns(phraseRows, columns);
+    const fragmentRows = assignColumns(phraseRows, columns);
 
-    const { blocks, table } = joinWrappedLines(textRows, columns, page.horizontalRulings);
-    const rows = assignRows(blocks, table, page.horizontalRulings);
+    const textRows = describeTextRows(fragmentRows, columns, page.horizontalRulings);
+    const blocks = joinWrappedLines(textRows, columns);
+    const rows = findRows(blocks, textRows, page.horizontalRulings);
 
     const textCells = createCells(rows, columns, imageSize);
     const cells = greyImage

@@ -9,15 +9,15 @@ const toBin = (position) => Math.round(position * BINS_PER_TEXT_HEIGHT);
  * Returns a vote for (weight > 0) or against (weight < 0) a separator between `start` and `end`.
  * The first separator within `scope`, by default the same range, consumes the vote.
  */
-export function createVote(start, end, weight, scopeStart = start, scopeEnd = end) {
+export function createVote(start, end, weight, scope) {
     const firstBin = toBin(Math.min(start, end));
     const lastBin = toBin(Math.max(start, end));
     return {
         firstBin,
         lastBin,
         weight,
-        firstScopeBin: Math.min(firstBin, toBin(scopeStart)),
-        lastScopeBin: Math.max(lastBin, toBin(scopeEnd)),
+        firstScopeBin: scope ? Math.min(firstBin, toBin(scope.start)) : firstBin,
+        lastScopeBin: scope ? Math.max(lastBin, toBin(scope.end)) : lastBin,
     };
 }
 

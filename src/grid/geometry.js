@@ -71,3 +71,14 @@ export function isInsidePolygon(point, polygon) {
 export function getOverlap(first, second) {
     return Math.min(first.right, second.right) - Math.max(first.left, second.left);
 }
+
+/** Returns how far two horizontal extents are from being left, right or centre aligned. */
+export function getAlignmentError(first, second) {
+    const leftError = first.left - second.left;
+    const rightError = first.right - second.right;
+    return Math.min(
+        Math.abs(leftError),
+        Math.abs(rightError),
+        Math.abs(leftError + rightError) / 2,
+    );
+}

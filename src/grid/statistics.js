@@ -32,3 +32,12 @@ export function getShare(items, predicate) {
 export function clamp(value, min, max) {
     return Math.min(max, Math.max(min, value));
 }
+
+/** Returns at most `maxCount` of `items`, evenly spaced. */
+export function sampleEvenly(items, maxCount) {
+    const count = Math.min(items.length, maxCount);
+    return Array.from(
+        { length: count },
+        (_, index) => items[Math.floor((index * items.length) / count)],
+    );
+}

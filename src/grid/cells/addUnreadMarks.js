@@ -1,40 +1,50 @@
 import { toNormalised } from '../geometry.js';
 import { findUnreadMarks } from '../image/findUnreadMarks.js';
-import { getMax, getMin } from '../statistics.js';
+import { EMPTY_GRID_CELL } from './createCells.js';
+import { findGridSlots } from './findGridSlots.js';
 
-/** How far the outermost rows and columns reach beyond their text, in text heights. */
-const OUTER_MARGIN = 0.6;
+const hasContent = (cell) => cell.bbox !== null;
 
-function getRegion(row, column, { transform }, imageSize) {
-    const left = Number.isFinite(column.start) ? column.start : column.left - OUTER_MARGIN;
-    const right = Number.isFinite(column.end) ? column.end : column.right + OUTER_MARGIN;
-    const top = Math.max(row.start, getMin(row.blocks, (block) => block.top) - 2 * OUTER_MARGIN);
-    const bottom = Math.min(
-        row.end,
-        getMax(row.blocks, (block) => block.bottom) + 2 * OUTER_MARGIN,
-    );
+/** Returns the corners, in normalised image coordinates, of the region where two Slots cross. */
+function getRegion(rowSlot, columnSlot, { toImage }, imageSize) {
     const corners = [
-        { x: left, y: top },
-        { x: right, y: top },
-        { x: right, y: bottom },
-        { x: left, y: bottom },
+        { x: columnSlot.start, y: rowSlot.start },
+        { x: columnSlot.end, y: rowSlot.start },
+        { x: columnSlot.end, y: rowSlot.end },
+        { x: columnSlot.start, y: rowSlot.end },
     ];
-    return corners.map((corner) => toNormalised(transform.toImage(corner), imageSize));
+    return corners.map((corner) => toNormalised(toImage(corner), imageSize));
 }
 
-/** Gives confidence 0 and a box to each empty cell whose region of the image holds ink. */
-export function addUnreadMarks(cells, { rows, columns, page, greyImage, imageSize }) {
+/** Removes the rows and columns that were added for a blank Slot and turned out to hold no ink. */
+function removeBlankSlots(cells, columnSlots) {
+    const isColumnKept = columnSlots.map(
+        ({ index }, col) => index !== null || cells.some((rowCells) => hasContent(rowCells[col])),
+    );
+    return cells
+        .filter((rowCells) => rowCells.some(hasContent))
+        .map((rowCells) => rowCells.filter((_, col) => isColumnKept[col]));
+}
+
+/**
+ * Gives confidence 0 and a box to each position that holds ink but no text, so that it is flagged.
+ * A ruled row or column that the recogniser skipped entirely is added in the same way.
+ */
+export function addUnreadMarks(textCells, { rows, columns, page, greyImage, imageSize }) {
+    const { rowSlots, columnSlots } = findGridSlots(rows, columns, page);
+    const cells = rowSlots.map((rowSlot) =>
+        columnSlots.map(({ index }) => textCells[rowSlot.index]?.[index] ?? EMPTY_GRID_CELL),
+    );
     const emptyPositions = cells.flatMap((rowCells, row) =>
-        rowCells.flatMap((cell, col) => (cell.text ? [] : { row, col })),
+        rowCells.flatMap((cell, col) => (hasContent(cell) ? [] : { row, col })),
     );
     const regions = emptyPositions.map(({ row, col }) =>
-        getRegion(rows[row], columns[col], page, imageSize),
+        getRegion(rowSlots[row], columnSlots[col], page.transform, imageSize),
     );
-    const markBoxes = findUnreadMarks(greyImage, { ...page.textLayout, regions });
-    const markedCells = cells.map((rowCells) => [...rowCells]);
+    const markBoxes = findUnreadMarks(greyImage, { ...page.imageAnalysis, regions });
     emptyPositions.forEach(({ row, col }, index) => {
         const bbox = markBoxes[index];
-        if (bbox) markedCells[row][col] = { text: '', confidence: 0, bbox };
+        if (bbox) cells[row][col] = { text: '', confidence: 0, bbox };
     });
-    return markedCells;
+    return removeBlankSlots(cells, columnSlots);
 }

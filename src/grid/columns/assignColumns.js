@@ -1,106 +1,106 @@
 import { findInterval } from '../findSeparators.js';
-import { getOverlap } from '../geometry.js';
+import { getAlignmentError, getOverlap } from '../geometry.js';
 import { getMax, getMean, getMin } from '../statistics.js';
-import { isValue, joinTexts } from '../text/textPatterns.js';
+import { joinWords } from '../text/joinWords.js';
+import { isValue, startsInLowerCase } from '../text/textPatterns.js';
+
+/**
+ * The text of one text row in one cell, which covers the columns from `col` to `lastCol`.
+ * @typedef {{words: PageWord[], text: string, isValue: boolean, col: number, lastCol: number,
+ *     left: number, right: number, y: number, textRowIndex: number}} Fragment
+ */
+
+/** In text heights. A phrase alone in its row is probably a title, so it must align better. */
+const MAX_ALIGNMENT_ERROR = 0.7;
+const MAX_LONE_ALIGNMENT_ERROR = 0.3;
+const MAX_OVERFLOW = 0.3;
+/** A phrase covers a column when it overlaps this share of its text, or one text height. */
+const MIN_COVERED_SHARE = 1 / 3;
 
 const getCentre = ({ left, right }) => (left + right) / 2;
-const getExtent = (words) => ({
-    left: getMin(words, (word) => word.left),
-    right: getMax(words, (word) => word.right),
-});
 
-function getAlignmentError({ left, right }, { typicalLeft, typicalRight }) {
-    const leftError = left - typicalLeft;
-    const rightError = right - typicalRight;
-    return Math.min(
-        Math.abs(leftError),
-        Math.abs(rightError),
-        Math.abs(leftError + rightError) / 2,
-    );
+function getExtent(words) {
+    return { left: getMin(words, (word) => word.left), right: getMax(words, (word) => word.right) };
 }
 
-/** Returns the words of `phrase` in one group per cell: several if it covers several cells. */
-function splitPhrase(phrase, columns, separators, isAlone) {
+/** Tests whether `words` are left, right or centre aligned in column `col`, and stay within it. */
+function fitsColumn({ words, col }, columns, maxAlignmentError) {
+    const { left, right } = getExtent(words);
+    const alignmentError = getAlignmentError({ left, right }, columns[col].typical);
+    const overflowsLeft = columns[col - 1]?.typical.right - left > MAX_OVERFLOW;
+    const overflowsRight = right - columns[col + 1]?.typical.left > MAX_OVERFLOW;
+    return alignmentError < maxAlignmentError && !overflowsLeft && !overflowsRight;
+}
+
+/** Returns the words of `phrase` by cell: one group if it spans columns, several if it joins cells. */
+function splitPhrase({ words }, columns, separators, maxAlignmentError) {
+    if (words.length === 1 || words[0].isRotated) return [words];
     const pieces = [];
-    phrase.words.forEach((word, index) => {
+    for (const word of words) {
         const col = findInterval(separators, getCentre(word));
-        if (pieces[pieces.length - 1]?.col !== col)
-            pieces.push({ col, words: [], gapScore: phrase.gapScores[index] });
+        if (pieces[pieces.length - 1]?.col !== col) pieces.push({ col, words: [] });
         pieces[pieces.length - 1].words.push(word);
-    });
-    if (pieces.length === 1 || phrase.words[0].isRotated) return [phrase.words];
-    const isFitting = ({ col, words }) => {
-        const extent = getExtent(words);
-        const overflow = Math.max(
-            (columns[col - 1]?.typicalRight ?? -Infinity) - extent.left,
-            extent.right - (columns[col + 1]?.typicalLeft ?? Infinity),
-        );
-        return overflow < 0.3 && getAlignmentError(extent, columns[col]) < (isAlone ? 0.3 : 0.7);
-    };
-    return pieces.every(isFitting) ? pieces.map((piece) => piece.words) : [phrase.words];
+    }
+    if (pieces.length === 1) return [words];
+    const isSentence =
+        !words.some((word) => isValue(word.text)) &&
+        !startsInLowerCase(words[0].text) &&
+        pieces.some((piece) => startsInLowerCase(piece.words[0].text));
+    const isSplit =
+        !isSentence && pieces.every((piece) => fitsColumn(piece, columns, maxAlignmentError));
+    return isSplit ? pieces.map((piece) => piece.words) : [words];
 }
 
-/** Returns the first and last column whose text the extent overlaps; else the one it lies in. */
+/** Returns the first and last column that `extent` covers; at least the one at its centre. */
 function findColumnSpan(extent, columns, separators) {
+    const isCovered = ({ typical }) =>
+        getOverlap(extent, typical) >
+        Math.min(1, MIN_COVERED_SHARE * (typical.right - typical.left));
+    const centreCol = findInterval(separators, getCentre(extent));
     let col = findInterval(separators, extent.left);
     let lastCol = findInterval(separators, extent.right);
-    const isCovered = ({ typicalLeft: left, typicalRight: right }) =>
-        getOverlap(extent, { left, right }) > Math.min(1, (right - left) / 3);
-    const centreCol = findInterval(separators, getCentre(extent));
     while (col < centreCol && !isCovered(columns[col])) col++;
     while (lastCol > centreCol && !isCovered(columns[lastCol])) lastCol--;
     return { col, lastCol };
 }
 
-function joinWords(words) {
-    let { text } = words[0];
-    for (let index = 1; index < words.length; index++) {
-        const word = words[index];
-        const previous = words[index - 1];
-        const isSameLine = word.lineIndex === previous.lineIndex;
-        const isNumberPiece =
-            !isSameLine &&
-            /\d[.,]\d/.test(text.slice(-2) + word.text.slice(0, 2)) &&
-            (/[.,]$/.test(text) || /^[.,]/.test(word.text));
-        if (isSameLine) text += word.isAttached ? word.text : ` ${word.text}`;
-        else text = isNumberPiece ? text + word.text : joinTexts(text, word.text);
+/** Gives each group of words columns of its own, or else appends it to the previous group. */
+function placeWordGroups(wordGroups, columns, separators) {
+    const spans = [];
+    for (const words of wordGroups) {
+        const { col, lastCol } = findColumnSpan(getExtent(words), columns, separators);
+        const previous = spans[spans.length - 1];
+        if (previous && lastCol <= previous.col) {
+            previous.words = previous.words.concat(words);
+            continue;
+        }
+        const firstFreeCol = previous ? Math.max(col, previous.col + 1) : col;
+        if (previous) previous.lastCol = Math.min(previous.lastCol, firstFreeCol - 1);
+        spans.push({ words, col: firstFreeCol, lastCol });
     }
-    return text;
+    return spans;
 }
 
 function createFragment({ words, col, lastCol }, textRowIndex) {
     const text = joinWords(words);
     const { left, right } = getExtent(words);
-    return {
-        words,
-        text,
-        isValue: isValue(text),
-        col,
-        lastCol,
-        left,
-        right,
-        y: getMean(words, (word) => word.y),
-        textRowIndex,
-    };
+    const y = getMean(words, (word) => word.y);
+    return { words, text, isValue: isValue(text), col, lastCol, left, right, y, textRowIndex };
 }
 
-/** Returns the text rows as fragments: the text of one text row in one column. */
+/**
+ * Distributes the phrases of each text row over the columns.
+ * @returns {{y: number, fragments: Fragment[]}[]}
+ */
 export function assignColumns(phraseRows, columns) {
     const separators = columns.slice(1).map((column) => column.start);
     return phraseRows.map(({ y, phrases }, textRowIndex) => {
-        const groups = [];
-        for (const words of phrases.flatMap((phrase) =>
-            splitPhrase(phrase, columns, separators, phrases.length === 1),
-        )) {
-            const extent = getExtent(words);
-            const { col, lastCol } = findColumnSpan(extent, columns, separators);
-            const previous = groups[groups.length - 1];
-            if (!previous || lastCol > previous.col) {
-                const firstFreeCol = previous ? Math.max(col, previous.col + 1) : col;
-                if (previous) previous.lastCol = Math.min(previous.lastCol, firstFreeCol - 1);
-                groups.push({ words, col: firstFreeCol, lastCol });
-            } else previous.words = previous.words.concat(words);
-        }
-        return { y, fragments: groups.map((group) => createFragment(group, textRowIndex)) };
+        const maxAlignmentError =
+            phrases.length > 1 ? MAX_ALIGNMENT_ERROR : MAX_LONE_ALIGNMENT_ERROR;
+        const wordGroups = phrases.flatMap((phrase) =>
+            splitPhrase(phrase, columns, separators, maxAlignmentError),
+        );
+        const spans = placeWordGroups(wordGroups, columns, separators);
+        return { y, fragments: spans.map((span) => createFragment(span, textRowIndex)) };
     });
 }

@@ -1,66 +1,86 @@
-import { createVote, findInterval, findSeparators } from '../findSeparators.js';
-import { getMedian, getQuantile } from '../statistics.js';
+import { findInterval, findSeparators } from '../findSeparators.js';
+import { getMax, getMedian, getMin, getShare } from '../statistics.js';
+import { isQuantity, isValue } from '../text/textPatterns.js';
+import { BOX_PADDING, collectColumnVotes } from './collectColumnVotes.js';
 
-/** Boxes are padded, so a separator may pass this far inside one, in text heights. */
-const BOX_PADDING = 0.15;
+/**
+ * `start` and `end` are the separators, infinite at the table's sides; `left` and `right` bound
+ * the text; `typical` has the medians of its edges.
+ * @typedef {{start: number, end: number, left: number, right: number,
+ *     typical: {left: number, right: number}, holdsValues: boolean}} Column
+ */
+
 const MIN_SEPARATOR_SCORE = 0.4;
+const MIN_VALUE_SHARE = 0.5;
+/** In text heights. */
+const MIN_SPARSE_COLUMN_GAP = 0.8;
 
-function collectVotes({ phrases, rulings }) {
-    const votes = [];
-    const scale = phrases.length === 1 ? 0.5 : 1;
-    phrases.forEach((phrase, index) => {
-        const left = phrase.left + BOX_PADDING;
-        const right = phrase.right - BOX_PADDING;
-        if (index > 0) {
-            votes.push(
-                createVote(phrases[index - 1].right - BOX_PADDING, left, phrase.gapScores[0]),
-            );
-        }
-        votes.push(createVote(left, right, -scale * 1));
-        phrase.words.forEach((word, wordIndex) => {
-            if (wordIndex === 0) return;
-            const weight = scale * (1 + 0.5 * phrase.gapScores[wordIndex]);
-            votes.push(
-                createVote(
-                    phrase.words[wordIndex - 1].right - BOX_PADDING,
-                    word.left + BOX_PADDING,
-                    weight,
-                    left,
-                    right,
-                ),
-            );
-        });
-    });
-    for (const { x } of rulings) votes.push(createVote(x - 0.2, x + 0.2, 0.5, x - 0.6, x + 0.6));
-    return votes;
+const getLeft = (phrase) => phrase.left;
+const getRight = (phrase) => phrase.right;
+const getY = (phrase) => phrase.y;
+
+/** Returns the phrases that lie within each interval between `separators`. */
+function groupByInterval(phrases, separators) {
+    const groups = [[], ...separators.map(() => [])];
+    for (const phrase of phrases) {
+        const centre = (phrase.left + phrase.right) / 2;
+        const index = findInterval(separators, centre);
+        const crossesStart = phrase.left + 2 * BOX_PADDING < separators[index - 1];
+        const crossesEnd = phrase.right - 2 * BOX_PADDING > separators[index];
+        if (!crossesStart && !crossesEnd) groups[index].push(phrase);
+    }
+    return groups;
 }
 
-/** Returns the columns from left to right, each with its boundaries and the extent of its text. */
-export function findColumns(phraseRows) {
-    const candidates = findSeparators(phraseRows.flatMap(collectVotes), MIN_SEPARATOR_SCORE);
-    const phrasesByInterval = Array.from({ length: candidates.length + 1 }, () => []);
-    for (const phrase of phraseRows.flatMap((row) => row.phrases)) {
-        const first = findInterval(candidates, phrase.left + 2 * BOX_PADDING);
-        const last = findInterval(candidates, phrase.right - 2 * BOX_PADDING);
-        if (first >= last)
-            phrasesByInterval[findInterval(candidates, (phrase.left + phrase.right) / 2)].push(
-                phrase,
-            );
-    }
-    const columns = phrasesByInterval.flatMap((phrases, index) => {
-        if (phrases.length === 0) return [];
-        const lefts = phrases.map((phrase) => phrase.left);
-        const rights = phrases.map((phrase) => phrase.right);
-        return {
-            start: candidates[index - 1] ?? -Infinity,
-            end: candidates[index] ?? Infinity,
-            left: getQuantile(lefts, 0),
-            right: getQuantile(rights, 1),
-            typicalLeft: getMedian(lefts),
-            typicalRight: getMedian(rights),
-        };
+function areAlternatingAmounts(first, second) {
+    const holdsAmounts = (phrases) =>
+        getShare(phrases, ({ words }) => isQuantity(words[0].text)) > MIN_VALUE_SHARE;
+    const overlapsVertically =
+        getMin(first, getY) < getMax(second, getY) && getMin(second, getY) < getMax(first, getY);
+    return overlapsVertically && holdsAmounts(first) && holdsAmounts(second);
+}
+
+/**
+ * Returns the separators between columns, such as debit and credit without their headings, that no
+ * row fills together, so that no gap votes for them.
+ */
+function findSparseSeparators(phrases) {
+    const sorted = [...phrases].sort((first, second) => first.left - second.left);
+    const separators = [];
+    let right = sorted[0]?.right;
+    sorted.forEach((phrase, index) => {
+        const isApart = phrase.left - right >= MIN_SPARSE_COLUMN_GAP;
+        if (isApart && areAlternatingAmounts(sorted.slice(0, index), sorted.slice(index))) {
+            separators.push((right + phrase.left) / 2);
+        }
+        right = Math.max(right, phrase.right);
     });
-    return columns.length
-        ? columns
-        : [{ start: -Infinity, end: Infinity, left: 0, right: 0, typicalLeft: 0, typicalRight: 0 }];
+    return separators;
+}
+
+function createColumn(phrases, start, end) {
+    return {
+        start,
+        end,
+        left: getMin(phrases, getLeft),
+        right: getMax(phrases, getRight),
+        typical: { left: getMedian(phrases.map(getLeft)), right: getMedian(phrases.map(getRight)) },
+        holdsValues: getShare(phrases, ({ words }) => isValue(words[0].text)) >= MIN_VALUE_SHARE,
+    };
+}
+
+/** Returns the Columns from left to right; there is at least one. */
+export function findColumns(phraseRows) {
+    const phrases = phraseRows.flatMap((row) => row.phrases);
+    const votedSeparators = findSeparators(collectColumnVotes(phraseRows), MIN_SEPARATOR_SCORE);
+    const separators = groupByInterval(phrases, votedSeparators)
+        .flatMap(findSparseSeparators)
+        .concat(votedSeparators)
+        .sort((first, second) => first - second);
+    const columns = groupByInterval(phrases, separators).flatMap((group, index) =>
+        group.length > 0
+            ? createColumn(group, separators[index - 1] ?? -Infinity, separators[index] ?? Infinity)
+            : [],
+    );
+    return columns.length > 0 ? columns : [createColumn(phrases, -Infinity, Infinity)];
 }

@@ -1,80 +1,126 @@
+import { findInterval } from '../findSeparators.js';
 import { clamp, getMedian } from '../statistics.js';
-import { estimateTextWidth, isValue } from '../text/textPatterns.js';
+import { estimateTextWidth, hasLetter, isQuantity } from '../text/textPatterns.js';
 
+/**
+ * Adjacent words that are probably in one cell. `gapScores[index]` rates the gap before
+ * `words[index]`, from -1 (certainly within a cell) to 1 (certainly between cells).
+ * @typedef {{words: PageWord[], gapScores: number[], left: number, right: number, y: number}} Phrase
+ */
+
+/** In digit widths. */
 const DEFAULT_SPACE_WIDTH = 0.7;
+const MAX_SPACE_WIDTH = 1.3;
+/** A gap that is this many digit widths wider than a space scores 0. */
+const NEUTRAL_EXCESS_WIDTH = 0.8;
+const LINE_BREAK_SCORE = 0.5;
+const SEPARATE_VALUES_SCORE = 1.1;
+/** A ruling line may lie this far inside a padded word box, in text heights. */
+const RULING_TOLERANCE = 0.4;
+const MAX_SAMPLE_COUNT = 500;
 const MIN_SPACE_SAMPLE_COUNT = 3;
-const PREFIX_SYMBOL = /^[•·●▪■◦$€£¥₹]$/;
-const LETTER = /[A-Za-z]/;
+const BULLET = /^[•·.●▪■◦]$/;
+const CURRENCY_SYMBOL = /^[$€£¥₹]$/;
+const DATE = /^\d+[./-]\d+[./-]\d+$/;
+const ADJACENT_NUMBERS = /[\d%)a-z] [-+$€£]?\d/;
+const SINGLE_VALUES = [
+    /^[+(]?[\d-]+\)? [\d-]+$/, // Telephone and account numbers: "7946 0018".
+    /(?:^|[^\d.,])\d{1,3} \d{3}(?!\d)/, // Thousands: "1 250,00".
+    /\d[./-]\d+[./-]\d+ \d+:\d/, // A date and a time.
+    /^\d+ \d\/\d/, // A mixed fraction: "1 1/2".
+];
 
+const getCentre = ({ left, right }) => (left + right) / 2;
+
+/** Measures the font, since recognisers pad their boxes by different amounts. */
 function measureSpacing(textRows) {
-    const words = textRows.flatMap((textRow) => textRow.words);
+    const words = textRows.flatMap((textRow) => textRow.words).slice(0, MAX_SAMPLE_COUNT);
     const digitWidth = getMedian(
-        words.map((word) => (word.right - word.left) / estimateTextWidth(word.text)),
+        words.map(({ text, left, right }) => (right - left) / estimateTextWidth(text)),
     );
-    const spaces = [];
-    let hasMultiWordLines = false;
-    words.forEach((word, index) => {
-        const previous = words[index - 1];
-        if (previous?.lineIndex !== word.lineIndex) return;
-        hasMultiWordLines = true;
-        if (LETTER.test(previous.text) && LETTER.test(word.text))
-            spaces.push(word.left - previous.right);
-    });
-    const spaceWidth =
-        spaces.length >= MIN_SPACE_SAMPLE_COUNT
-            ? clamp(getMedian(spaces), 0, 1.3 * digitWidth)
-            : DEFAULT_SPACE_WIDTH * digitWidth;
-    return { digitWidth, spaceWidth, hasMultiWordLines };
+    const neighbours = words
+        .slice(1)
+        .map((word, index) => ({ previous: words[index], word }))
+        .filter(({ previous, word }) => previous.lineIndex === word.lineIndex);
+    const spaceWidths = neighbours
+        .filter(({ previous, word }) => hasLetter(previous.text) && hasLetter(word.text))
+        .map(({ previous, word }) => (word.left - previous.right) / digitWidth);
+    return {
+        digitWidth,
+        spaceWidth:
+            spaceWidths.length >= MIN_SPACE_SAMPLE_COUNT
+                ? clamp(getMedian(spaceWidths), 0, MAX_SPACE_WIDTH)
+                : DEFAULT_SPACE_WIDTH,
+        hasMultiWordLines: neighbours.length > 0,
+    };
 }
 
+function hasRulingBetween(previous, word, rulingPositions) {
+    const start = Math.max(getCentre(previous), previous.right - RULING_TOLERANCE);
+    const end = Math.min(getCentre(word), word.left + RULING_TOLERANCE);
+    return rulingPositions[findInterval(rulingPositions, start)] < end;
+}
+
+/** Tests whether `words[index]` is a bullet, or a currency symbol set apart from its amount. */
+function isPrefix(words, index, { digitWidth }) {
+    const { text, left } = words[index];
+    if (!CURRENCY_SYMBOL.test(text)) return BULLET.test(text) && hasLetter(words[index + 1].text);
+    const previous = words[index - 1];
+    const isSuffix =
+        previous &&
+        left - previous.right < MAX_SPACE_WIDTH * digitWidth &&
+        isQuantity(previous.text);
+    return !isSuffix && isQuantity(words[index + 1].text);
+}
+
+/** Tests for two complete numbers, or a date and a word, as opposed to the parts of one value. */
 function areSeparateValues(first, second) {
-    const isThousandsGroup = /(?:^|[^\d.,])\d{1,3}$/.test(first) && /^\d{3}(?!\d)/.test(second);
+    if (DATE.test(first) && hasLetter(second[0])) return true;
+    const text = `${first} ${second}`;
     return (
-        isValue(first) &&
-        isValue(second) &&
-        /^[-+$€£]?\d/.test(second) &&
-        /[\d%)a-z]$/.test(first) &&
-        !isThousandsGroup
+        ADJACENT_NUMBERS.test(text) &&
+        !SINGLE_VALUES.some((pattern) => pattern.test(text)) &&
+        isQuantity(first) &&
+        isQuantity(second)
     );
 }
 
-/** Scores the gap before `words[index]` from -1 (within a cell) to 1 (between two cells). */
-function scoreGap(words, index, spacing, verticalRulings) {
+function scoreGap(words, index, spacing, rulingPositions) {
     const previous = words[index - 1];
     const word = words[index];
     const isSameLine = previous.lineIndex === word.lineIndex;
-    if (word.isRotated && isSameLine) return -1;
-    if (word.followsRuling) return 1;
-    const from = Math.max((previous.left + previous.right) / 2, previous.right - 0.4);
-    const to = Math.min((word.left + word.right) / 2, word.left + 0.4);
-    if (verticalRulings.some(({ x }) => x > from && x < to)) return 1;
-    const isSuffix =
-        index > 1 &&
-        isValue(words[index - 2].text) &&
-        previous.left - words[index - 2].right < word.left - previous.right &&
-        previous.left - words[index - 2].right < 2 * spacing.spaceWidth;
-    if (PREFIX_SYMBOL.test(previous.text) && !isSuffix) return -1;
-    let score = (word.left - previous.right - spacing.spaceWidth) / spacing.digitWidth - 0.6;
-    if (!isSameLine && spacing.hasMultiWordLines) score += 0.5;
-    if (score < 1 && areSeparateValues(previous.text, word.text)) score += 0.8;
+    if (word.isRotated) return isSameLine ? -1 : 1;
+    if (word.followsRuling || hasRulingBetween(previous, word, rulingPositions)) return 1;
+    if (isPrefix(words, index - 1, spacing)) return -1;
+
+    const width = (word.left - previous.right) / spacing.digitWidth;
+    let score = width - spacing.spaceWidth - NEUTRAL_EXCESS_WIDTH;
+    if (!isSameLine && spacing.hasMultiWordLines) score += LINE_BREAK_SCORE;
+    if (score < 1 && areSeparateValues(previous.text, word.text)) score += SEPARATE_VALUES_SCORE;
     return clamp(score, -1, 1);
 }
 
-/** Splits each text row into phrases: runs of words that are probably in one cell. */
+/**
+ * Splits the words of each text row into Phrases.
+ * @returns {{y: number, phrases: Phrase[], rulingPositions: number[]}[]} `rulingPositions` are the
+ *     ascending x coordinates of the vertical ruling lines that cross the text row.
+ */
 export function findPhrases(textRows, verticalRulings) {
     const spacing = measureSpacing(textRows);
     return textRows.map(({ y, words }) => {
-        const rulings = verticalRulings.filter(({ top, bottom }) => top < y && y < bottom);
+        const rulingPositions = verticalRulings
+            .filter(({ top, bottom }) => top < y && y < bottom)
+            .map(({ x }) => x);
         const phrases = [];
         words.forEach((word, index) => {
-            const gapScore = index === 0 ? 1 : scoreGap(words, index, spacing, rulings);
-            if (gapScore > 0)
-                phrases.push({ words: [], gapScores: [], left: word.left, right: word.right });
+            const { left, right } = word;
+            const gapScore = index === 0 ? 1 : scoreGap(words, index, spacing, rulingPositions);
+            if (gapScore > 0) phrases.push({ words: [], gapScores: [], left, right, y });
             const phrase = phrases[phrases.length - 1];
             phrase.words.push(word);
             phrase.gapScores.push(gapScore);
-            phrase.right = Math.max(phrase.right, word.right);
+            phrase.right = Math.max(phrase.right, right);
         });
-        return { y, phrases, rulings };
+        return { y, phrases, rulingPositions };
     });
 }

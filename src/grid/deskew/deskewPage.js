@@ -6,97 +6,98 @@ import { splitWords } from '../text/splitWords.js';
 import { createPageTransform } from './createPageTransform.js';
 import { estimateTextAngle } from './estimateTextAngle.js';
 
-const NO_RULINGS = { horizontal: [], vertical: [] };
-/** Bounds the page's size in text heights when the boxes are degenerate. */
-const MIN_TEXT_HEIGHT_SHARE = 1 / 1000;
+/**
+ * A Word with its position in page coordinates: rows are level, columns are plumb and the unit is
+ * one text height. `isRotated` means that it runs across the other text, as narrow headings do.
+ * @typedef {Word & {left: number, right: number, y: number, isRotated: boolean}} PageWord
+ */
 
-function getTextHeight(wordsByLine, imageSize) {
-    const heights = wordsByLine.map((words) => getMax(words, ({ box }) => box.height));
-    const minHeight = MIN_TEXT_HEIGHT_SHARE * Math.max(imageSize.width, imageSize.height);
-    return Math.max(minHeight, getMedian(heights));
+const NO_RULING_LINES = { horizontal: [], vertical: [] };
+/** As a share of the image's long edge. It bounds the page's size when boxes are degenerate. */
+const MIN_TEXT_HEIGHT = 1 / 1000;
+
+const getX = (point) => point.x;
+const getY = (point) => point.y;
+
+function measureTextHeight(wordsByLine, { width, height }) {
+    const lineHeights = wordsByLine.map((words) => getMax(words, ({ box }) => box.height));
+    return Math.max(MIN_TEXT_HEIGHT * Math.max(width, height), getMedian(lineHeights));
 }
 
-/** Returns the description of the text that the functions in image/ take. */
-function describeText(wordsByLine, textAngle, textHeight, imageSize) {
-    return {
+function cropWords(wordsByLine, cropOutline) {
+    const isInside = ({ box }) => !cropOutline || isInsidePolygon(box, cropOutline);
+    return wordsByLine.map((words) => words.filter(isInside)).filter((words) => words.length > 0);
+}
+
+/** Returns the options that the functions of image/ take, including the ruling lines. */
+function analyseImage(greyImage, wordsByLine, { textAngle, textHeight, imageSize }) {
+    const getQuad = ({ box }) => getCorners(box).map((corner) => toNormalised(corner, imageSize));
+    const textLayout = {
         angle: textAngle,
         textHeight: textHeight / imageSize.height,
-        textBoxes: wordsByLine
-            .flat()
-            .map(({ box }) => getCorners(box).map((corner) => toNormalised(corner, imageSize))),
+        textBoxes: wordsByLine.flat().map(getQuad),
     };
+    return { ...textLayout, rulingLines: findRulingLines(greyImage, textLayout) };
 }
 
-function findRulings(greyImage, textLayout, imageSize) {
-    const { horizontal, vertical } = findRulingLines(greyImage, textLayout);
-    const scalePolyline = (polyline) => polyline.map((point) => toPixels(point, imageSize));
-    return { horizontal: horizontal.map(scalePolyline), vertical: vertical.map(scalePolyline) };
+/** Returns the PageWords of one line, from left to right. */
+function placeWords(words, { toPage }, { textAngle, textHeight }) {
+    const pageWords = words.map((word) => {
+        const { box } = word;
+        const { x, y } = toPage(box);
+        const isRotated = Math.abs(Math.sin(box.angle - textAngle)) > Math.SQRT1_2;
+        const halfWidth = (isRotated ? box.height : box.width) / textHeight / 2;
+        return { ...word, left: x - halfWidth, right: x + halfWidth, y, isRotated };
+    });
+    return pageWords.sort((first, second) => first.left - second.left);
 }
 
-function placeWord(word, transform, textAngle, textHeight) {
-    const { box } = word;
-    const { x, y } = transform.toPage(box);
-    const isRotated = Math.abs(Math.sin(box.angle - textAngle)) > Math.SQRT1_2;
-    const width = (isRotated ? box.height : box.width) / textHeight;
-    const height = (isRotated ? box.width : box.height) / textHeight;
+/** Returns the ruling lines as straight segments in page coordinates, sorted by position. */
+function placeRulings({ horizontal, vertical }, { toPage }) {
+    const placePolyline = (polyline) => polyline.map(toPage);
+    const horizontalRulings = horizontal.map(placePolyline).map((points) => ({
+        y: getMean(points, getY),
+        left: getMin(points, getX),
+        right: getMax(points, getX),
+    }));
+    const verticalRulings = vertical.map(placePolyline).map((points) => ({
+        x: getMean(points, getX),
+        top: getMin(points, getY),
+        bottom: getMax(points, getY),
+    }));
     return {
-        text: word.text,
-        confidence: word.confidence,
-        box,
-        lineIndex: word.lineIndex,
-        isAttached: word.isAttached,
-        followsRuling: word.followsRuling,
-        left: x - width / 2,
-        right: x + width / 2,
-        y,
-        height,
-        isRotated,
+        horizontalRulings: horizontalRulings.sort((first, second) => first.y - second.y),
+        verticalRulings: verticalRulings.sort((first, second) => first.x - second.x),
     };
 }
 
-function placeRuling(polyline, transform) {
-    const points = polyline.map(transform.toPage);
-    return {
-        x: getMean(points, ({ x }) => x),
-        y: getMean(points, ({ y }) => y),
-        left: getMin(points, ({ x }) => x),
-        right: getMax(points, ({ x }) => x),
-        top: getMin(points, ({ y }) => y),
-        bottom: getMax(points, ({ y }) => y),
-    };
-}
-
-/** Returns the text and the ruling lines in page coordinates; null when the crop holds no text. */
+/**
+ * Moves the words inside the crop, and the image's ruling lines, to page coordinates.
+ * @returns {?{wordsByLine: PageWord[][], horizontalRulings: object[], verticalRulings: object[],
+ *     transform: object, textAngle: number, imageAnalysis: ?object}} null when there is no text.
+ */
 export function deskewPage({ lines: recognisedLines, imageSize, cropCorners, greyImage }) {
+    const scalePoints = (points) => points.map((point) => toPixels(point, imageSize));
     const lines = readLines(recognisedLines, imageSize);
-    if (lines.length === 0) return null;
     const textAngle = estimateTextAngle(lines);
-    const cropOutline = cropCorners?.map((corner) => toPixels(corner, imageSize));
-    const isInsideCrop = ({ box }) => !cropOutline || isInsidePolygon(box, cropOutline);
-    const wordsByLine = splitWords(lines, textAngle)
-        .map((words) => words.filter(isInsideCrop))
-        .filter((words) => words.length > 0);
+    const allWordsByLine = splitWords(lines, textAngle);
+    const cropOutline = cropCorners && scalePoints(cropCorners);
+    const wordsByLine = cropWords(allWordsByLine, cropOutline);
     if (wordsByLine.length === 0) return null;
 
-    const textHeight = getTextHeight(wordsByLine, imageSize);
-    const textLayout = greyImage && describeText(wordsByLine, textAngle, textHeight, imageSize);
-    const rulings = greyImage ? findRulings(greyImage, textLayout, imageSize) : NO_RULINGS;
-    const transform = createPageTransform({
-        lines,
-        wordsByLine,
-        rulings,
-        cropCorners: cropOutline,
-        textAngle,
-        textHeight,
-    });
+    const metrics = { textAngle, textHeight: measureTextHeight(wordsByLine, imageSize), imageSize };
+    const imageAnalysis = greyImage && analyseImage(greyImage, allWordsByLine, metrics);
+    const { horizontal, vertical } = imageAnalysis?.rulingLines ?? NO_RULING_LINES;
+    const rulings = {
+        horizontal: horizontal.map(scalePoints),
+        vertical: vertical.map(scalePoints),
+    };
+    const transform = createPageTransform({ lines, wordsByLine, rulings, cropOutline }, metrics);
     return {
-        wordsByLine: wordsByLine.map((words) =>
-            words.map((word) => placeWord(word, transform, textAngle, textHeight)),
-        ),
-        horizontalRulings: rulings.horizontal.map((polyline) => placeRuling(polyline, transform)),
-        verticalRulings: rulings.vertical.map((polyline) => placeRuling(polyline, transform)),
-        textAngle,
-        textLayout,
+        wordsByLine: wordsByLine.map((words) => placeWords(words, transform, metrics)),
+        ...placeRulings(rulings, transform),
         transform,
+        textAngle,
+        imageAnalysis,
     };
 }

@@ -1,11 +1,8 @@
 import { getAngleDifference, getAxisPoint, getDistance, QUARTER_TURN } from '../geometry.js';
-import { getMax, getMedian, getMin, getSum } from '../statistics.js';
+import { getMedian, getSum } from '../statistics.js';
+import { searchTextAngle } from './searchTextAngle.js';
 
-const DEGREE = Math.PI / 180;
-const MAX_SEARCH_ANGLE = 15 * DEGREE;
-const SEARCH_STEP = 0.25 * DEGREE;
-const MAX_SEARCH_LINE_COUNT = 300;
-/** Shorter lines, in text heights, are often reported as level whatever their true direction. */
+/** The direction of a shorter line, in text heights, is too imprecise to use. */
 const MIN_DIRECTED_LENGTH = 3;
 const MIN_TOTAL_DIRECTED_LENGTH = 12;
 
@@ -44,48 +41,12 @@ function getWeightedMedianAngle(directions) {
     return sorted.find(({ length }) => (remainingLength -= length) <= 0).angle;
 }
 
-/** Scores how closely `positions` coincide: each pair nearer than `tolerance` adds up to 1. */
-function scoreAlignment(positions, tolerance) {
-    positions.sort();
-    let score = 0;
-    for (let index = 1; index < positions.length; index++) {
-        for (let other = index - 1; other >= Math.max(0, index - 3); other--) {
-            const distance = positions[index] - positions[other];
-            if (distance >= tolerance) break;
-            score += 1 - distance / tolerance;
-        }
-    }
-    return score;
-}
-
-/** Returns the angle near `readingAngle` at which the lines best form rows and columns. */
-function searchTextAngle(lines, readingAngle, textHeight) {
-    const sample = lines.slice(0, MAX_SEARCH_LINE_COUNT).map(({ bounds }) => bounds);
-    const positions = new Float64Array(sample.length);
-    const scoreProjection = (project) => {
-        for (let index = 0; index < sample.length; index++)
-            positions[index] = project(sample[index]);
-        return scoreAlignment(positions, textHeight / 2);
-    };
-    let best = { angle: readingAngle, score: 0 };
-    for (let tilt = -MAX_SEARCH_ANGLE; tilt <= MAX_SEARCH_ANGLE; tilt += SEARCH_STEP) {
-        const angle = readingAngle + tilt;
-        const cos = Math.cos(angle);
-        const sin = Math.sin(angle);
-        const rowScore = scoreProjection(({ x, y }) => y * cos - x * sin);
-        const columnScore = scoreProjection(({ x, y, width }) => (x - width / 2) * cos + y * sin);
-        const score = (rowScore + columnScore / 2) * (1 - Math.abs(tilt));
-        if (score > best.score) best = { angle, score };
-    }
-    return best.angle;
-}
-
 /** Returns the overall direction of the text in the image, in radians clockwise. */
 export function estimateTextAngle(lines) {
+    if (lines.length === 0) return 0;
     const textHeight = getMedian(lines.map(getHeight));
-    const directions = getDirections(lines);
-    const readingAngle = findReadingAngle(directions);
-    const tilts = directions
+    const readingAngle = findReadingAngle(getDirections(lines));
+    const tilts = getDirections(lines.filter((line) => line.isAngleReliable))
         .map(({ angle, length }) => ({ angle: getAngleDifference(angle, readingAngle), length }))
         .filter(({ angle }) => Math.abs(angle) <= QUARTER_TURN / 2)
         .filter(({ length }) => length >= MIN_DIRECTED_LENGTH * textHeight);

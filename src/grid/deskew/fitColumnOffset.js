@@ -1,3 +1,4 @@
+import { sampleEvenly } from '../statistics.js';
 import { fitLeastSquares, getDotProduct } from './leastSquares.js';
 
 /** Shear and keystone. */
@@ -7,7 +8,7 @@ const TERM_DEVIATIONS = [0.06, 0.08, 0.01];
 const TOLERANCES = [0.6, 0.4, 0.25, 0.15, 0.1];
 const LINK_DEVIATION = 0.12;
 const LINKED_BOX_COUNT = 3;
-const MAX_LINK_COUNT = 600;
+const MAX_LINK_COUNT = 300;
 
 /** Pairs each box with the few boxes above it that share its horizontal centre or an edge. */
 function linkNeighbours(boxes) {
@@ -21,8 +22,7 @@ function linkNeighbours(boxes) {
             boxesByBucket.set(bucket, recentBoxes);
         }
     }
-    const stride = Math.ceil(links.length / MAX_LINK_COUNT);
-    return links.filter((_, index) => index % stride === 0);
+    return sampleEvenly(links, MAX_LINK_COUNT);
 }
 
 /**

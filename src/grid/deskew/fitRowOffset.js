@@ -1,3 +1,4 @@
+import { sampleEvenly } from '../statistics.js';
 import { fitLeastSquares, getDotProduct } from './leastSquares.js';
 
 /** Tilt, keystone, and page curl with its variation from top to bottom. */
@@ -9,7 +10,7 @@ const LINK_LENGTHS = [0, 3, 6, 12, 24, Infinity, Infinity];
 const MAX_LINK_OFFSET = 0.6;
 const LINK_DEVIATION = 0.12;
 const BUCKETS_PER_TEXT_HEIGHT = 4;
-const MAX_LINK_COUNT = 600;
+const MAX_LINK_COUNT = 300;
 
 /** Pairs each box with the nearest box on its left at about the same corrected height. */
 function linkNeighbours(boxes, coefficients, maxLength) {
@@ -30,8 +31,7 @@ function linkNeighbours(boxes, coefficients, maxLength) {
             links.push({ from: nearest, to: box });
         lastEntryByBucket.set(bucket, { box, y });
     }
-    const stride = Math.ceil(links.length / MAX_LINK_COUNT);
-    return links.filter((_, index) => index % stride === 0);
+    return sampleEvenly(links, MAX_LINK_COUNT);
 }
 
 function createEquation(from, to, deviation) {

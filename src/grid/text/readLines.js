@@ -7,6 +7,9 @@ import { getDistance, getMidpoint, toPixels } from '../geometry.js';
  */
 
 const MIN_BOX_SIZE_PIXELS = 1;
+/** Recognisers report short text as level even when it is not. */
+const MAX_LEVEL_ANGLE = (0.5 * Math.PI) / 180;
+const MAX_SHORT_ASPECT_RATIO = 6;
 
 function readBounds({ x, y, w, h }, { width, height }) {
     return {
@@ -46,6 +49,22 @@ function readWords(line, imageSize) {
     return line.text.slice(end).trim() ? [] : words;
 }
 
+function isShortAndLevel({ angle, width, height }) {
+    return Math.abs(angle) < MAX_LEVEL_ANGLE && width < MAX_SHORT_ASPECT_RATIO * height;
+}
+
+function readLine(line, imageSize) {
+    const box = readOrientedBox(line.corners, imageSize);
+    return {
+        text: line.text,
+        confidence: line.confidence,
+        bounds: readBounds(line.bbox, imageSize),
+        box,
+        isAngleReliable: !box || !isShortAndLevel(box),
+        words: readWords(line, imageSize),
+    };
+}
+
 function compareLines(first, second) {
     return (
         first.bounds.y - second.bounds.y ||
@@ -58,12 +77,6 @@ function compareLines(first, second) {
 export function readLines(recognisedLines, imageSize) {
     return recognisedLines
         .filter((line) => line.text.trim())
-        .map((line) => ({
-            text: line.text,
-            confidence: line.confidence,
-            bounds: readBounds(line.bbox, imageSize),
-            box: readOrientedBox(line.corners, imageSize),
-            words: readWords(line, imageSize),
-        }))
+        .map((line) => readLine(line, imageSize))
         .sort(compareLines);
 }

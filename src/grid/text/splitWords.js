@@ -44,13 +44,14 @@ function sliceBox(box, text, start, end) {
 /** Returns the smallest parts of `line` that have a measured box: its words, or else itself. */
 function getMeasuredParts(line, textAngle) {
     const { text, confidence } = line;
+    const lineBox = line.isAngleReliable ? line.box : null;
     if (line.words.length === 0) {
-        const box = line.box ?? orientBounds(line.bounds, textAngle);
+        const box = lineBox ?? orientBounds(line.bounds, textAngle);
         return [{ text, confidence, offset: 0, box }];
     }
     return line.words.map((word) => {
-        const box = orientBounds(word.bounds, line.box?.angle ?? textAngle);
-        if (line.box) box.height = line.box.height;
+        const box = orientBounds(word.bounds, lineBox?.angle ?? textAngle);
+        if (lineBox) box.height = lineBox.height;
         return {
             text: word.text,
             confidence: word.confidence ?? confidence,
@@ -76,6 +77,7 @@ function splitLine(line, lineIndex, textAngle) {
                 confidence: part.confidence,
                 box: sliceBox(part.box, part.text, start, end),
                 lineIndex,
+                offset: part.offset + start,
                 isAttached: words.length > 0 && precedingText === '',
                 followsRuling: precedingText.trim() !== '',
             });

@@ -4,10 +4,14 @@ const FIRST_FULL_WIDTH_CHARACTER = '\u2e80';
 
 /** Scripts written without spaces: CJK ideographs and punctuation, kana, full-width forms. */
 const UNSPACED_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uffef]/;
-/** A number, date or time with an optional sign, currency and short unit. */
-const VALUE = /^[^A-Za-z\d]{0,3}\d[\d\s.,:/'’%()*+±–−$€£¥-]*[^\s\d]{0,4}$/;
-/** Marks that stand for a missing value. */
-const PLACEHOLDER = /^(?:[-–—−*.]+|n\.?\/?a\.?|\(.\))$/i;
+/** Letters of the alphabetic and CJK scripts. */
+const LETTER = /[A-Za-z\u00c0-\u1fff\u3040-\ud7ff]/;
+const LETTER_RUNS = new RegExp(`${LETTER.source}+`, 'g');
+const DIGIT_RUNS = /\d+(?:[.,]\d+)*/g;
+const NUMBER_START = /^[^A-Za-z\d]{0,3}\d/;
+const MAX_UNIT_LENGTH = 5;
+/** Marks that stand for a missing value, such as "-", "n/a" and "(X)". */
+const PLACEHOLDER = /^(?:[-–—−*]+|n\.?\/?a\.?|\(X\))$/i;
 
 function estimateCharacterWidth(character) {
     if (character >= FIRST_FULL_WIDTH_CHARACTER) return 1.8;
@@ -19,13 +23,30 @@ function estimateCharacterWidth(character) {
 /** Estimates the width of `text` in a proportional font, in digit widths. */
 export function estimateTextWidth(text) {
     let width = 0;
-    for (const character of text) width += estimateCharacterWidth(character);
+    for (let index = 0; index < text.length; index++) width += estimateCharacterWidth(text[index]);
     return width;
 }
 
-/** Tests whether `text` is a complete value, which does not wrap as prose does. */
+export function hasLetter(text) {
+    return LETTER.test(text);
+}
+
+/** Tests whether `text` is numbers with at most a short unit each: "4.50", "3 Mar", "9 kJ (2%)". */
+export function isQuantity(text) {
+    if (!NUMBER_START.test(text)) return false;
+    const units = text.match(LETTER_RUNS);
+    if (!units) return true;
+    const isShort = (unit) => unit.length <= MAX_UNIT_LENGTH;
+    return units.every(isShort) && units.length <= text.match(DIGIT_RUNS).length;
+}
+
+/** Tests whether `text` is a quantity or a placeholder; unlike prose, these do not wrap. */
 export function isValue(text) {
-    return VALUE.test(text) || PLACEHOLDER.test(text);
+    return isQuantity(text) || PLACEHOLDER.test(text);
+}
+
+export function isYear(text) {
+    return /^(?:19|20)\d\d$/.test(text);
 }
 
 export function startsInLowerCase(text) {

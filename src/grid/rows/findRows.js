@@ -1,0 +1,75 @@
+import { createVote, findInterval, findSeparators } from '../findSeparators.js';
+
+/** Every vote of this weight gets a separator; the two small weights only choose its position. */
+const REQUIRED_WEIGHT = 1;
+const RULING_WEIGHT = 0.02;
+const TEXT_WEIGHT = -0.005;
+/** In text heights. */
+const TEXT_MARGIN = 0.3;
+const RULING_MARGIN = 0.1;
+const MIN_ROW_DISTANCE = 0.9;
+/** Text rows nearer than this share of the row pitch are one row with unlevel cells. */
+const MIN_ROW_PITCH_SHARE = 0.75;
+
+function createGapVote(upperY, lowerY) {
+    const margin = Math.min(TEXT_MARGIN, (lowerY - upperY) / 3);
+    return createVote(upperY + margin, lowerY - margin, REQUIRED_WEIGHT);
+}
+
+/** Requires a separator between each two blocks of a column, and prefers none through a block. */
+function collectBlockVotes(blocks) {
+    const votes = [];
+    const lastBlockByCol = [];
+    for (const block of blocks) {
+        for (let col = block.col; col <= block.lastCol; col++) {
+            const above = lastBlockByCol[col];
+            if (above) votes.push(createGapVote(above.bottom, block.top));
+            lastBlockByCol[col] = block;
+        }
+        votes.push(createVote(block.top - TEXT_MARGIN, block.bottom + TEXT_MARGIN, TEXT_WEIGHT));
+    }
+    return votes;
+}
+
+function areSeparateRows(upperRow, lowerRow) {
+    const distance = lowerRow.y - upperRow.y;
+    if (distance < MIN_ROW_DISTANCE) return false;
+    if (lowerRow.bandIndex !== upperRow.bandIndex) return true;
+    if (lowerRow.isInSingleRowBand || (lowerRow.isHeader && upperRow.isHeader)) return false;
+    return distance > MIN_ROW_PITCH_SHARE * lowerRow.rowPitch;
+}
+
+/** Requires a separator between distant text rows that no block joins, even in other columns. */
+function collectTextRowVotes(textRows, blocks) {
+    const isJoinedToPrevious = textRows.map(() => false);
+    for (const { fragments } of blocks) {
+        const lastIndex = fragments[fragments.length - 1].textRowIndex;
+        isJoinedToPrevious.fill(true, fragments[0].textRowIndex + 1, lastIndex + 1);
+    }
+    return textRows.flatMap((textRow, index) => {
+        const previous = textRows[index - 1];
+        const isSeparate =
+            previous && !isJoinedToPrevious[index] && areSeparateRows(previous, textRow);
+        return isSeparate ? createGapVote(previous.y, textRow.y) : [];
+    });
+}
+
+/**
+ * Groups Blocks into rows. A block that spans several rows goes into the first.
+ * @returns {{start: number, end: number, blocks: Block[]}[]}
+ */
+export function findRows(blocks, textRows, rulings) {
+    const votes = [
+        ...collectBlockVotes(blocks),
+        ...collectTextRowVotes(textRows, blocks),
+        ...rulings.map(({ y }) => createVote(y - RULING_MARGIN, y + RULING_MARGIN, RULING_WEIGHT)),
+    ];
+    const separators = findSeparators(votes, REQUIRED_WEIGHT / 2);
+    const rows = [-Infinity, ...separators].map((start, index) => ({
+        start,
+        end: separators[index] ?? Infinity,
+        blocks: [],
+    }));
+    for (const block of blocks) rows[findInterval(separators, block.top)].blocks.push(block);
+    return rows.filter((row) => row.blocks.length > 0);
+}
