@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import jpeg from 'jpeg-js';
 
 import { decodeGreyImage, getAnalysisSize } from '../../../src/grid/image/decodeGreyImage.js';
