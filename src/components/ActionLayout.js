@@ -29,5 +29,10 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         padding: spacing.xl,
     },
-    actions: { ...contentColumn, gap: spacing.md, paddingHorizontal: spacing.lg },
+    actions: {
+        ...contentColumn,
+        gap: spacing.md,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.sm,
+    },
 });

@@ -1,5 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, radius, spacing, useThemedStyles } from '../styles/theme.js';
+import {
+    MAX_BAR_FONT_SCALE,
+    MIN_TOUCH_SIZE,
+    radius,
+    spacing,
+    useThemedStyles,
+} from '../styles/theme.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
@@ -22,6 +28,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
                         <AppText
                             font={isSelected ? 'bold' : 'medium'}
                             color={isSelected ? 'onPrimary' : 'textMuted'}
+                            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                         >
                             {option.label}
                         </AppText>

@@ -2,7 +2,15 @@ import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useCallback } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { contentColumn, radius, spacing, textVariants, useColors } from '../styles/theme.js';
+import {
+    contentColumn,
+    fonts,
+    MAX_BAR_FONT_SCALE,
+    radius,
+    spacing,
+    textVariants,
+    useColors,
+} from '../styles/theme.js';
 import Icon from './Icon.js';
 
 const CANCEL_ACTION = { label: 'Cancel', icon: 'close' };
@@ -15,7 +23,7 @@ export function useActionMenu() {
     const { showActionSheetWithOptions } = useActionSheet();
     const colors = useColors();
     const insets = useSafeAreaInsets();
-    const { height } = useWindowDimensions();
+    const windowMetrics = useWindowDimensions();
 
     return useCallback(
         ({ title, message, actions }) => {
@@ -31,12 +39,12 @@ export function useActionMenu() {
                     cancelButtonIndex: actions.length,
                     destructiveButtonIndex: findIndices('isDestructive'),
                     disabledButtonIndices: findIndices('isDisabled'),
-                    ...getAndroidAppearance(colors, insets, height),
+                    ...getAndroidAppearance(colors, insets, windowMetrics),
                 },
                 (index) => items[index]?.onPress?.(),
             );
         },
-        [showActionSheetWithOptions, colors, insets, height],
+        [showActionSheetWithOptions, colors, insets, windowMetrics],
     );
 }
 
@@ -45,15 +53,17 @@ function renderIcon({ label, icon, isDestructive }) {
 }
 
 /** iOS shows its native action sheet and ignores these options. */
-function getAndroidAppearance(colors, insets, windowHeight) {
+function getAndroidAppearance(colors, insets, { height, fontScale }) {
+    // The library's rows have a fixed height and no font scale limit, so the size is reduced instead.
+    const fontSize = textVariants.body.fontSize * Math.min(1, MAX_BAR_FONT_SCALE / fontScale);
     return {
         destructiveColor: colors.danger,
-        textStyle: { ...textVariants.body, color: colors.text },
+        textStyle: { fontFamily: fonts.regular, fontSize, color: colors.text },
         titleTextStyle: { ...textVariants.heading, color: colors.text },
         messageTextStyle: { ...textVariants.detail, color: colors.textMuted },
         containerStyle: {
             ...contentColumn,
-            maxHeight: windowHeight - insets.top - spacing.sm,
+            maxHeight: height - insets.top - spacing.sm,
             paddingBottom: insets.bottom + spacing.sm,
             borderTopLeftRadius: radius.sheet,
             borderTopRightRadius: radius.sheet,

@@ -12,10 +12,10 @@ const IMAGE_HEIGHT_RATIO = 0.44;
 
 export default function ReadingProgress({ image, onCancel }) {
     const colors = useColors();
-    const { width, height } = useWindowDimensions();
+    const { width, height, fontScale } = useWindowDimensions();
     const imageSize = fitSize(image, {
         width: Math.min(width, MAX_CONTENT_WIDTH) * IMAGE_WIDTH_RATIO,
-        height: height * IMAGE_HEIGHT_RATIO,
+        height: (height * IMAGE_HEIGHT_RATIO) / Math.max(1, fontScale),
     });
     useAnnouncement('Reading table');
     return (

@@ -39,9 +39,8 @@ export default function SheetList({ sheets, threshold, actions, onNewScan }) {
 }
 
 const styles = StyleSheet.create({
-    container: { flex: 1 },
+    container: { ...contentColumn, flex: 1 },
     content: {
-        ...contentColumn,
         padding: spacing.lg,
         paddingBottom: FLOATING_BUTTON_HEIGHT + spacing.xxl,
     },
