@@ -1,11 +1,12 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import AppText from '../components/AppText.js';
 import Button from '../components/Button.js';
 import EditorHeader from '../components/editor/EditorHeader.js';
 import MessageView from '../components/MessageView.js';
 import { EditorContext } from '../state/editor/EditorContext.js';
 import { useEditorSession } from '../state/editor/useEditorSession.js';
 import { useSheet } from '../state/LibraryContext.js';
-import { useColors } from '../styles/theme.js';
+import { MAX_BAR_FONT_SCALE, useColors } from '../styles/theme.js';
 import SheetEditor from './editor/SheetEditor.js';
 
 function EditorSession({ sheetId, notices = [], onBack }) {
@@ -22,7 +23,16 @@ function EditorSession({ sheetId, notices = [], onBack }) {
     }
     return (
         <>
-            <EditorHeader title={sheet?.title} onBack={onBack} />
+            <EditorHeader onBack={onBack}>
+                <AppText
+                    variant="heading"
+                    color="onHeader"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
+                    {sheet?.title}
+                </AppText>
+            </EditorHeader>
             {loadError ? (
                 <MessageView
                     icon="table-alert"

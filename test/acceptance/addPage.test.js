@@ -1,59 +1,25 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createFakeServices } from '../fakes/fakeServices.js';
+import { screen } from '@testing-library/react-native';
 import { SUPPLY_ROWS } from '../fixtures/tables.js';
 import { createLines } from '../support/createLines.js';
+import { pressButton, restartApp, selectMenuAction, setLayout } from '../support/renderApp.js';
+import { readStoredSheets } from '../support/storedSheets.js';
+import {
+    addPage,
+    HEADER,
+    JOINED_ROWS,
+    leaveEditor,
+    NEW_ROWS,
+    openEditorWithTwoPages,
+    readLines,
+} from './addPageSupport.js';
 import {
     getCell,
     getGridText,
     openEditor,
-    pressCell,
     readStoredText,
     typeInCell,
+    waitUntil,
 } from './editorSupport.js';
-import { openSheet, scanPhoto } from '../support/flows.js';
-import {
-    flushPromises,
-    pressButton,
-    renderApp,
-    restartApp,
-    selectMenuAction,
-    setLayout,
-} from '../support/renderApp.js';
-import { readStoredSheets, seedSettings } from '../support/storedSheets.js';
-
-const [HEADER] = SUPPLY_ROWS;
-const NEW_ROWS = [
-    ['Screws', 'North', '4.20'],
-    ['Anchors', 'East', '7.15'],
-    ['Rivets', 'South', '5.60'],
-];
-const JOINED_ROWS = [...SUPPLY_ROWS, ...NEW_ROWS];
-
-/** Runs Add page up to the result of reading a photo with the given recognised `lines`. */
-async function readLines(services, lines) {
-    services.recogniser.lines = lines;
-    await pressButton('Add page');
-    await pressButton('Choose photo');
-    await pressButton('Read table');
-}
-
-async function addPage(services, rows) {
-    await readLines(services, createLines(rows));
-    await screen.findByText(/ added$/);
-}
-
-async function openEditorWithTwoPages() {
-    const editor = await openEditor();
-    await addPage(editor.services, NEW_ROWS);
-    return editor;
-}
-
-/** Leaves the editor, which saves it, and returns the stored sheets. */
-async function leaveEditor(services) {
-    await pressButton('Back');
-    await flushPromises();
-    return readStoredSheets(services);
-}
 
 describe('joining', () => {
     test('the rows of a page without a header are appended, and counted', async () => {
@@ -88,7 +54,7 @@ describe('joining', () => {
             bbox: shrinkBox(line.bbox),
         }));
         await readLines(services, lines);
-        await screen.findByText('3 rows added');
+        await waitUntil(() => screen.getByText('3 rows added'));
         expect(getGridText()).toEqual(JOINED_ROWS);
     });
 
@@ -163,6 +129,11 @@ describe('overlapping photos', () => {
         expect(getGridText()).toEqual([...SUPPLY_ROWS, ...OVERLAP_ROWS, ...NEW_ROWS]);
     });
 
+    test('Cancel adds nothing', async () => {
+        await answerOverlapQuestion('Cancel');
+        expect(getGridText()).toEqual(SUPPLY_ROWS);
+    });
+
     test('the same page twice adds nothing, and says so', async () => {
         const { services } = await openEditor();
         await readLines(services, createLines(SUPPLY_ROWS));
@@ -224,50 +195,6 @@ describe('the sheet stays exactly as it was', () => {
     });
 });
 
-describe('photos', () => {
-    test('a new cell’s preview comes from its own page', async () => {
-        const { services } = await openEditorWithTwoPages();
-        await pressCell('A6');
-        setLayout(screen.getByLabelText('This cell in the photo'), { width: 358, height: 68 });
-        const uri = services.files.getImageUri([...services.files.storedImages.keys()][1]);
-        expect(await screen.findByTestId('cell-crop-image')).toHaveProp('source', { uri });
-    });
-
-    test('the photo viewer pages through the photos', async () => {
-        await openEditorWithTwoPages();
-        await pressButton('Photo');
-        await pressButton('Next page');
-        expect(screen.getByRole('heading', { name: 'Page 2 of 2' })).toBeOnTheScreen();
-    });
-
-    test('the photo of an undone page is deleted on leaving', async () => {
-        const { services, sheet } = await openEditorWithTwoPages();
-        await pressButton('Undo');
-        await leaveEditor(services);
-        expect([...services.files.storedImages.keys()]).toEqual(sheet.imagePaths);
-    });
-
-    test('Delete removes the photo of every page', async () => {
-        const { services } = await openEditorWithTwoPages();
-        await leaveEditor(services);
-        await pressButton('Delete Supplies');
-        await pressButton('Delete');
-        expect(services.files.storedImages.size).toBe(0);
-    });
-
-    test('"keep photos" off removes the photo of every page', async () => {
-        const services = createFakeServices();
-        await seedSettings(services, { keepImages: false });
-        await renderApp(services);
-        await scanPhoto();
-        await addPage(services, NEW_ROWS);
-        await leaveEditor(services);
-        expect(services.files.storedImages.size).toBe(0);
-        await openSheet('Scan');
-        expect(getGridText()).toEqual(JOINED_ROWS);
-    });
-});
-
 describe('a long sheet', () => {
     const createLongRows = (rowCount) => [
         HEADER,
@@ -286,7 +213,7 @@ describe('a long sheet', () => {
         const { services } = await openEditor({ rows: createLongRows(100) });
         setLayout(screen.getByTestId('grid'), { width: 390, height: 600 });
         await addPage(services, NEW_ROWS);
-        await waitFor(() => expect(getCell('A101')).toHaveTextContent('Screws'));
+        await waitUntil(() => expect(getCell('A101')).toHaveTextContent('Screws'));
     });
 
     test('at the row limit, can be left as it is', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { describeCell } from '../../src/components/editor/cellNames.js';
 import { fonts } from '../../src/styles/theme.js';
 import {
@@ -8,6 +8,7 @@ import {
     pressCell,
     queryCell,
     typeText,
+    waitUntil,
 } from './editorSupport.js';
 import { flushPromises, pressButton, setLayout } from '../support/renderApp.js';
 
@@ -69,7 +70,7 @@ describe('at 200 × 50', () => {
         rows[149][25] = { text: '12345', confidence: 0.1 };
         await openLargestSheet(rows);
         await pressButton('Next flagged');
-        await waitFor(() => expect(getCell('Z150')).toBeSelected());
+        await waitUntil(() => expect(getCell('Z150')).toBeSelected());
     });
 });
 

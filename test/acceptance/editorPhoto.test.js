@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices.js';
 import { pressBackButton } from '../support/deviceEvents.js';
 import { FLAGGED_ROWS, getCell, openEditor, pressCell, typeInCell } from './editorSupport.js';
@@ -50,6 +50,15 @@ test('Android’s back button closes the photo viewer and stays in the grid', as
     await openPhotoViewer();
     await pressBackButton();
     expect(screen.queryByText('Original photo')).toBeNull();
+    expect(getCell('A2')).toBeOnTheScreen();
+});
+
+test('an incoming share closes the photo viewer, so the back button leaves Crop', async () => {
+    const { services } = await openEditor();
+    await openPhotoViewer();
+    await act(async () => services.incomingShare.shareImage('file:///shared/table.jpg'));
+    await screen.findByRole('button', { name: 'Read table' });
+    await pressBackButton();
     expect(getCell('A2')).toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { pressBackButton } from '../support/deviceEvents.js';
 import {
@@ -10,6 +10,7 @@ import {
     queryCellField,
     typeInCell,
     typeText,
+    waitUntil,
 } from './editorSupport.js';
 import { flushPromises, pressButton } from '../support/renderApp.js';
 
@@ -33,9 +34,10 @@ describe('review', () => {
         expect(screen.getByText('1 cell to review')).toBeOnTheScreen();
 
         await pressButton('Confirm');
+        await pressButton('Done');
         expect(screen.getByText('0 cells to review')).toBeOnTheScreen();
         expect(getCell('B2')).toHaveTextContent('North');
-        await waitFor(() => expect(screen.queryAllByTestId('flag-fill')).toHaveLength(0));
+        await waitUntil(() => expect(screen.queryAllByTestId('flag-fill')).toHaveLength(0));
     });
 
     test('Confirm moves to the next flagged cell in the same text field', async () => {
@@ -51,6 +53,12 @@ describe('review', () => {
         await openFlaggedSheet();
         await pressCell('C4');
         expect(screen.getByText(/letter O/)).toBeOnTheScreen();
+    });
+
+    test('a cell with unread marks asks for the text in the photo', async () => {
+        await openEditor({ rows: [['Bolts', { text: '', confidence: 0 }]], headerRow: false });
+        await pressButton('Column B, row 1, not read, needs review');
+        expect(getCellField()).toHaveProp('placeholder', 'Type what you see');
     });
 
     test('one tap applies a suggestion and confirms the cell', async () => {

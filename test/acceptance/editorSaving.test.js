@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices.js';
 import { setAppState } from '../support/deviceEvents.js';
 import {
@@ -8,6 +8,7 @@ import {
     queryCell,
     readStoredText,
     typeInCell,
+    waitUntil,
 } from './editorSupport.js';
 import { findSheetRow, openSheet } from '../support/flows.js';
 import { flushPromises, pressButton, renderApp } from '../support/renderApp.js';
@@ -24,7 +25,7 @@ async function openEditorWithFailedSave() {
     const editor = await openEditor();
     editor.services.keyValueStore.isFull = true;
     await confirmEdit();
-    await screen.findByText('Not enough space');
+    await waitUntil(() => screen.getByText('Not enough space'));
     return editor;
 }
 
@@ -37,7 +38,7 @@ describe('saving', () => {
     test('an edit is saved without any further action', async () => {
         const editor = await openEditor();
         await confirmEdit();
-        await waitFor(async () => expect(await readStoredA2(editor)).toBe('Screws'));
+        await waitUntil(async () => expect(await readStoredA2(editor)).toBe('Screws'));
     });
 
     test('backgrounding the app saves typed text at once', async () => {
@@ -81,7 +82,7 @@ describe('a failed save', () => {
     test('is retried by itself, which removes the message', async () => {
         const editor = await openEditorWithFailedSave();
         editor.services.keyValueStore.isFull = false;
-        await waitFor(() => expect(screen.queryAllByText('Not enough space')).toHaveLength(0));
+        await waitUntil(() => expect(screen.queryAllByText('Not enough space')).toHaveLength(0));
         expect(await readStoredA2(editor)).toBe('Screws');
     });
 

@@ -1,14 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getTextRows } from '../../src/sheet/table.js';
 import { createFakeServices } from '../fakes/fakeServices.js';
-import { IMAGE_SIZE } from '../support/createLines.js';
 import { openSheet } from '../support/flows.js';
 import { flushPromises, renderApp } from '../support/renderApp.js';
 import { readStoredTable, seedSettings, seedSheet } from '../support/storedSheets.js';
-
-// jest-expo's image loader predates the promise that Image.getSize expects from it.
-Image.getSize = (uri, onSuccess) => onSuccess(IMAGE_SIZE.width, IMAGE_SIZE.height);
 
 /** B2 is flagged for its confidence, and C4 for a letter among digits, with "6.10" suggested. */
 export const FLAGGED_ROWS = [
@@ -38,6 +33,12 @@ export async function openEditor({ settings, ...sheetOptions } = {}) {
     await renderApp(services);
     await openSheet(sheet.title);
     return { services, sheet };
+}
+
+/** Like waitFor, then runs inside act the effects that a save has left pending meanwhile. */
+export async function waitUntil(assertion) {
+    await waitFor(assertion);
+    await flushPromises();
 }
 
 /** `address` is a spreadsheet address such as "B2". */

@@ -4,7 +4,6 @@ import AppText from '../AppText.js';
 import Button from '../Button.js';
 import IconTile from '../IconTile.js';
 import { useAnnouncement } from '../useAnnouncement.js';
-import { describeFlaggedCount } from './ReviewBar.js';
 
 const TITLE = 'All reviewed';
 
@@ -19,7 +18,7 @@ export default function AllReviewedMessage({ onExport, onClose }) {
                     <AppText role="heading" variant="title">
                         {TITLE}
                     </AppText>
-                    <AppText color="textMuted">{describeFlaggedCount(0)}</AppText>
+                    <AppText color="textMuted">Your table is ready to export.</AppText>
                 </View>
             </View>
             <View style={styles.buttons}>

@@ -23,6 +23,7 @@ const MAX_FIELD_HEIGHT = 96;
 export default function CellForm({
     address,
     text,
+    placeholder,
     isMultiline,
     isCompact,
     onChangeText,
@@ -50,7 +51,7 @@ export default function CellForm({
                         label="Cell text"
                         isLabelHidden
                         value={text}
-                        placeholder="Empty cell"
+                        placeholder={placeholder}
                         maxLength={MAX_CELL_LENGTH}
                         multiline={isMultiline}
                         autoCapitalize="none"

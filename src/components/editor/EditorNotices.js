@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing, useThemedStyles } from '../../styles/theme.js';
 import { describeError } from '../../utilities/describeError.js';
+import AppText from '../AppText.js';
 import Notice from '../Notice.js';
 import { useAnnouncement } from '../useAnnouncement.js';
 
@@ -12,15 +13,25 @@ function describeSaveError(error) {
     return { title, message: error.code === 'WRITE_FAILED' ? retryMessage : message };
 }
 
-/** The banners above the grid: a failed save, and the `notices` of the last page that was read. */
-export default function EditorNotices({ saveError, notices, onDismissNotices }) {
+/**
+ * The banners above the grid: a failed save, and the `notices` of the last page that was read.
+ * With `isCompact`, while the cell editor needs the space, only a failed save shows, in one line.
+ */
+export default function EditorNotices({ saveError, notices, isCompact, onDismissNotices }) {
     const styles = useThemedStyles(createStyles);
     const saveFailure = saveError && describeSaveError(saveError);
     const noticeText = notices.join(' ');
     useAnnouncement(saveFailure?.title);
     useAnnouncement(noticeText);
 
-    if (!saveFailure && !noticeText) return null;
+    if (isCompact && saveFailure) {
+        return (
+            <AppText variant="detail" font="bold" color="danger" style={styles.strip}>
+                {saveFailure.title}. Edits aren’t saved yet.
+            </AppText>
+        );
+    }
+    if (isCompact || (!saveFailure && !noticeText)) return null;
     return (
         <ScrollView
             alwaysBounceVertical={false}
@@ -41,6 +52,11 @@ const createStyles = (colors) =>
             borderBottomWidth: 1,
             borderBottomColor: colors.border,
             backgroundColor: colors.surface,
+        },
+        strip: {
+            paddingHorizontal: spacing.lg,
+            paddingVertical: spacing.xs,
+            backgroundColor: colors.dangerTint,
         },
         content: { gap: spacing.sm, padding: spacing.sm },
     });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { contentColumn, spacing, useThemedStyles } from '../../styles/theme.js';
+import { contentColumn, radius, spacing, useThemedStyles } from '../../styles/theme.js';
 import ToolbarButton from '../ToolbarButton.js';
 
 export default function EditorToolbar({
@@ -20,7 +20,7 @@ export default function EditorToolbar({
         { icon: 'table-column-plus-after', label: 'Column', onPress: onColumnPress },
         { icon: 'table-merge-cells', label: 'Merge', onPress: onMergePress },
         {
-            icon: 'page-layout-header',
+            icon: hasHeaderRow ? 'page-layout-header' : 'table',
             label: 'Header',
             onPress: onHeaderPress,
             isActive: hasHeaderRow,
@@ -36,7 +36,11 @@ export default function EditorToolbar({
         <View style={[styles.toolbar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
             <View role="toolbar" style={styles.buttons}>
                 {buttons.map((button) => (
-                    <ToolbarButton key={button.label} style={styles.button} {...button} />
+                    <ToolbarButton
+                        key={button.label}
+                        style={[styles.button, button.isActive && styles.activeButton]}
+                        {...button}
+                    />
                 ))}
             </View>
         </View>
@@ -52,5 +56,6 @@ const createStyles = (colors) =>
             backgroundColor: colors.surface,
         },
         buttons: { ...contentColumn, flexDirection: 'row', paddingHorizontal: spacing.xs },
-        button: { flexGrow: 1, flexShrink: 1 },
+        button: { flexGrow: 1, flexShrink: 1, borderRadius: radius.card },
+        activeButton: { backgroundColor: colors.primaryTint },
     });

@@ -44,6 +44,7 @@ const createStyles = (colors) =>
             minHeight: MIN_TOUCH_SIZE,
             flexDirection: 'row',
             flexWrap: 'wrap',
+            alignContent: 'center',
             alignItems: 'center',
             gap: spacing.sm,
         },

@@ -94,7 +94,7 @@ export default function Grid({
             row={row}
             columns={columns}
             top={top}
-            height={rowHeight}
+            layout={layout}
             collapse={collapse}
             {...rowProps}
         />
@@ -102,7 +102,13 @@ export default function Grid({
 
     return (
         <View testID="grid" onLayout={handleLayout} style={styles.grid}>
-            <View style={[styles.band, { height: columnIndexHeight + pinnedRowCount * rowHeight }]}>
+            <View
+                style={[
+                    styles.band,
+                    styles.pinnedBand,
+                    { height: columnIndexHeight + pinnedRowCount * rowHeight },
+                ]}
+            >
                 <View style={styles.rowIndices}>
                     <View style={[styles.corner, { height: columnIndexHeight }]} />
                     {pinnedRowCount > 0 && renderRowIndex(0, columnIndexHeight)}
@@ -148,6 +154,7 @@ const createStyles = (colors) =>
     StyleSheet.create({
         grid: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
         band: { flexDirection: 'row' },
+        pinnedBand: { zIndex: 1, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
         rowIndices: { width: ROW_INDEX_WIDTH },
         corner: {
             borderRightWidth: 1,

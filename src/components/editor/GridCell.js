@@ -1,17 +1,31 @@
 import { memo, useCallback, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { hasUnreadMarks } from '../../sheet/table.js';
 import { useThemedStyles } from '../../styles/theme.js';
 import AppText from '../AppText.js';
 import { describeCell, formatCellAddress } from './cellNames.js';
 import FlagFill from './FlagFill.js';
 import { CELL_FONT_SIZE, CELL_LINE_COUNT, CELL_LINE_HEIGHT, CELL_PADDING } from './gridLayout.js';
 
-/** Every prop but `cell` and `onPress` is a primitive, so that an edit skips the other cells. */
+/** A label in a numeric column. Shorter text may be misread digits, which need the mono font. */
+const WORDS_PATTERN = /^\D{4,}$/;
+
+function getSpillStyle(spillWidth) {
+    const width = spillWidth - 2 * CELL_PADDING;
+    return { minWidth: width, maxWidth: width };
+}
+
+/**
+ * Every prop but `cell` and `onPress` is a primitive, so that an edit skips the other cells.
+ * With a `spillWidth` above 0, the text runs over the cells to the right for that many points.
+ */
 function GridCell({
     cell,
     row,
     col,
     width,
+    spillWidth,
+    isSpilledOver,
     headerText,
     isHeader,
     isNumeric,
@@ -25,7 +39,7 @@ function GridCell({
     const removeFill = useCallback(() => setHasFill(false), []);
     if (isFlagged && !hasFill) setHasFill(true);
 
-    const bodyFont = isNumeric ? 'mono' : 'regular';
+    const bodyFont = isNumeric && !WORDS_PATTERN.test(cell.text) ? 'mono' : 'regular';
     return (
         <Pressable
             testID={`cell-${formatCellAddress({ row, col })}`}
@@ -37,6 +51,8 @@ function GridCell({
                 styles.cell,
                 { width },
                 (isHeader || isInSelectedLine) && styles.tinted,
+                isSpilledOver && styles.spilledOver,
+                spillWidth > 0 && styles.spilling,
                 pressed && styles.pressed,
             ]}
         >
@@ -45,9 +61,13 @@ function GridCell({
                 font={isHeader ? 'bold' : bodyFont}
                 color={isFlagged ? 'flagText' : 'text'}
                 numberOfLines={CELL_LINE_COUNT}
-                style={[styles.text, isNumeric && styles.numericText]}
+                style={[
+                    styles.text,
+                    isNumeric && styles.numericText,
+                    spillWidth > 0 && getSpillStyle(spillWidth),
+                ]}
             >
-                {cell.text}
+                {hasUnreadMarks(cell) ? '?' : cell.text}
             </AppText>
             {isSelected && <View style={styles.outline} />}
         </Pressable>
@@ -67,6 +87,8 @@ const createStyles = (colors) =>
             backgroundColor: colors.surface,
         },
         tinted: { backgroundColor: colors.primaryTint },
+        spilledOver: { borderRightWidth: 0 },
+        spilling: { zIndex: 1 },
         pressed: { opacity: 0.6 },
         text: { fontSize: CELL_FONT_SIZE, lineHeight: CELL_LINE_HEIGHT },
         numericText: { textAlign: 'right' },

@@ -13,7 +13,8 @@ export default function GridRow({
     row,
     columns,
     top,
-    height,
+    layout,
+    findSpillCol,
     collapse,
     onCellPress,
 }) {
@@ -21,20 +22,33 @@ export default function GridRow({
         const { firstRow, offset } = collapse;
         return { transform: [{ translateY: row >= firstRow.get() ? offset.get() : 0 }] };
     });
+    const spillCol = findSpillCol(table.rows[row]);
     const isRowSelected = selection?.row === row && selection.col === null;
 
     return (
-        <Animated.View style={[styles.row, { top, height, left: columns[0].left }, collapseShift]}>
-            {columns.map(({ col, width, isNumeric }) => (
+        <Animated.View
+            style={[
+                styles.row,
+                { top, height: layout.rowHeight, left: columns[0].left },
+                collapseShift,
+            ]}
+        >
+            {columns.map(({ col, left, width, isNumeric }) => (
                 <GridCell
                     key={col}
                     cell={table.rows[row][col]}
                     row={row}
                     col={col}
                     width={width}
+                    spillWidth={
+                        col === spillCol
+                            ? Math.min(layout.contentWidth - left, layout.bodyWidth)
+                            : 0
+                    }
+                    isSpilledOver={spillCol >= 0 && col >= spillCol}
                     headerText={getHeaderText(table, { row, col })}
                     isHeader={table.headerRow && row === 0}
-                    isNumeric={isNumeric}
+                    isNumeric={isNumeric && col !== spillCol}
                     isFlagged={getFlag(analysis, row, col, threshold) !== null}
                     isSelected={selection?.row === row && selection.col === col}
                     isInSelectedLine={

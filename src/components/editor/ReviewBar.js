@@ -38,6 +38,7 @@ const createStyles = (colors) =>
             minHeight: MIN_TOUCH_SIZE,
             flexDirection: 'row',
             flexWrap: 'wrap',
+            alignContent: 'center',
             alignItems: 'center',
             gap: spacing.sm,
             paddingLeft: spacing.lg,
@@ -46,6 +47,7 @@ const createStyles = (colors) =>
             backgroundColor: colors.primaryTint,
         },
         flaggedBar: { backgroundColor: colors.flagFill },
-        counter: { flexGrow: 1 },
-        button: { paddingLeft: spacing.md, paddingRight: spacing.xs },
+        // The button grows only when large text moves it to a line of its own.
+        counter: { flexGrow: 1000 },
+        button: { flexGrow: 1, paddingLeft: spacing.md, paddingRight: spacing.xs },
     });

@@ -23,6 +23,7 @@ export function buildRepeatsDialog(repeatedRowCount) {
         actions: [
             { id: 'remove', label: 'Remove repeats' },
             { id: 'keep', label: 'Keep all rows' },
+            { id: 'cancel', label: 'Cancel' },
         ],
     };
 }

@@ -1,3 +1,5 @@
+import { hasUnreadMarks } from '../../sheet/table.js';
+
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** Returns the spreadsheet letter of a zero-based column: A … Z, AA, AB … */
@@ -25,7 +27,6 @@ export function appendHeaderText(name, headerText) {
 export function describeCell({ cell, row, col, headerText, isFlagged }) {
     const reviewState = isFlagged ? 'needs review' : cell.reviewed && 'reviewed';
     const columnName = headerText || `Column ${formatColumnLetter(col)}`;
-    return [columnName, `row ${row + 1}`, cell.text || 'empty', reviewState]
-        .filter(Boolean)
-        .join(', ');
+    const value = cell.text || (hasUnreadMarks(cell) ? 'not read' : 'empty');
+    return [columnName, `row ${row + 1}`, value, reviewState].filter(Boolean).join(', ');
 }

@@ -2,6 +2,7 @@
  * The contents of the row, column and merge menus: `{ title, items }`. An item is
  * `{ label, icon, edit, selection, isDestructive? }`, where `selection` applies after the edit.
  */
+import { getEditRestriction } from '../../sheet/edits.js';
 import { appendHeaderText, formatColumnLetter, getHeaderText } from './cellNames.js';
 
 const selectRow = (row) => ({ row, col: null });
@@ -35,8 +36,11 @@ function createShiftItem(direction, selection) {
     };
 }
 
-export function buildRowMenu(selection) {
+export function buildRowMenu(selection, table) {
     const { row } = selection;
+    // Most rows have no gap to shift into, which needs no explanation.
+    const leftShiftItem = createShiftItem('left', selection);
+    const canShiftLeft = getEditRestriction(table, leftShiftItem.edit) === null;
     return {
         title: `Row ${row + 1}`,
         items: [
@@ -53,7 +57,7 @@ export function buildRowMenu(selection) {
                 selection: selectRow(row + 1),
             },
             createRowMergeItem(row),
-            createShiftItem('left', selection),
+            ...(canShiftLeft ? [leftShiftItem] : []),
             createShiftItem('right', selection),
             {
                 label: 'Delete row',

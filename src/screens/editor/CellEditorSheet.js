@@ -14,6 +14,7 @@ import FlagReason from '../../components/editor/FlagReason.js';
 import { describeFlaggedCount } from '../../components/editor/ReviewBar.js';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
 import { getFlag } from '../../sheet/analyseTable.js';
+import { hasUnreadMarks } from '../../sheet/table.js';
 import { useEditorActions, useEditorState } from '../../state/editor/EditorContext.js';
 import {
     canMoveSelection,
@@ -60,7 +61,7 @@ function CellEditorBody({ state, actions }) {
     const isCompact = height / fontScale < MIN_FULL_FORM_WINDOW_HEIGHT;
     const { selection } = state;
     const table = getTable(state);
-    const savedText = getSelectedCell(state).text;
+    const cell = getSelectedCell(state);
     const flag = getFlag(state.analysis, selection.row, selection.col, state.threshold);
     const region = findCellRegion(table, selection);
     useAnnouncement([getCellTitle(state), flag?.message].filter(Boolean).join('. '));
@@ -83,8 +84,9 @@ function CellEditorBody({ state, actions }) {
             )}
             <CellForm
                 address={formatCellAddress(selection)}
-                text={state.draftText ?? savedText}
-                isMultiline={savedText.length > MAX_SINGLE_LINE_LENGTH || savedText.includes('\n')}
+                text={state.draftText ?? cell.text}
+                placeholder={hasUnreadMarks(cell) ? 'Type what you see' : 'Empty cell'}
+                isMultiline={cell.text.length > MAX_SINGLE_LINE_LENGTH || cell.text.includes('\n')}
                 isCompact={isCompact}
                 onChangeText={actions.setDraftText}
                 onConfirm={confirmCell}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +9,7 @@ import Grid from '../../components/editor/Grid.js';
 import ReviewBar from '../../components/editor/ReviewBar.js';
 import { useEditorActions, useEditorState } from '../../state/editor/EditorContext.js';
 import { getFlaggedCount, getTable } from '../../state/editor/editorState.js';
+import { findSpillCol } from '../../state/editor/findSpillCol.js';
 import ExportSheet from '../ExportSheet.js';
 import CellEditorSheet from './CellEditorSheet.js';
 import SheetHeader from './SheetHeader.js';
@@ -29,6 +31,7 @@ function useCoveredHeight(sheetHeight) {
 
 /** The editor of a loaded sheet. It needs an EditorContext. */
 export default function SheetEditor({ sheet, initialNotices, onBack }) {
+    const navigation = useNavigation();
     const actions = useEditorActions();
     const table = useEditorState(getTable);
     const analysis = useEditorState((state) => state.analysis);
@@ -49,6 +52,9 @@ export default function SheetEditor({ sheet, initialNotices, onBack }) {
     useLeaveGuard();
     useReviewFeedback(flaggedCount);
 
+    // An overlay beneath another screen would consume Android's back button.
+    useEffect(() => navigation.addListener('blur', () => setOverlay(null)), [navigation]);
+
     const closeOverlay = () => setOverlay(null);
 
     function openExport() {
@@ -67,13 +73,15 @@ export default function SheetEditor({ sheet, initialNotices, onBack }) {
                 <SheetHeader sheet={sheet} onBack={onBack} onExport={openExport} />
                 <EditorNotices
                     saveError={saveError}
-                    notices={isSheetOpen ? [] : notices}
+                    notices={notices}
+                    isCompact={isSheetOpen}
                     onDismissNotices={() => setNotices([])}
                 />
                 <Grid
                     table={table}
                     analysis={analysis}
                     columnSizes={columnSizes}
+                    findSpillCol={findSpillCol}
                     threshold={threshold}
                     selection={selection}
                     rowRemoval={rowRemoval}

@@ -1,4 +1,7 @@
 import EditorHeader from '../../components/editor/EditorHeader.js';
+import EditorTitle from '../../components/editor/EditorTitle.js';
+import ExportPill from '../../components/editor/ExportPill.js';
+import IconButton from '../../components/IconButton.js';
 import { useRenamePrompt } from '../../components/useRenamePrompt.js';
 import { canRedo, canUndo } from '../../sheet/history.js';
 import { getColCount } from '../../sheet/table.js';
@@ -21,20 +24,33 @@ export default function SheetHeader({ sheet, onBack, onExport }) {
         promptRename(sheet.title, (title) => repository.updateSheet(sheet.id, { title }));
     }
 
+    const buttons = (
+        <>
+            <IconButton
+                icon="undo"
+                label="Undo"
+                color="onHeader"
+                disabled={!isUndoAvailable}
+                onPress={actions.undo}
+            />
+            <IconButton
+                icon="redo"
+                label="Redo"
+                color="onHeader"
+                disabled={!isRedoAvailable}
+                onPress={actions.redo}
+            />
+            <ExportPill onPress={onExport} />
+        </>
+    );
     return (
-        <EditorHeader
-            title={sheet.title}
-            rowCount={rowCount}
-            colCount={colCount}
-            onBack={onBack}
-            actions={{
-                canUndo: isUndoAvailable,
-                canRedo: isRedoAvailable,
-                onUndo: actions.undo,
-                onRedo: actions.redo,
-                onRename: renameSheet,
-                onExport,
-            }}
-        />
+        <EditorHeader onBack={onBack} actions={buttons}>
+            <EditorTitle
+                title={sheet.title}
+                rowCount={rowCount}
+                colCount={colCount}
+                onPress={renameSheet}
+            />
+        </EditorHeader>
     );
 }

@@ -5,18 +5,13 @@ import {
     buildRepeatsDialog,
     describeJoin,
 } from '../../components/editor/addPageMessages.js';
+import { useRetryDialog } from '../../components/useRetryDialog.js';
 import { joinPage } from '../../sheet/pages/joinPage.js';
 import { createTable } from '../../sheet/table.js';
 import { useEditorStore } from '../../state/editor/EditorContext.js';
 import { getTable } from '../../state/editor/editorState.js';
 import { useSheetRepository } from '../../state/LibraryContext.js';
 import { useScan } from '../../state/scan/ScanContext.js';
-import { describeError } from '../../utilities/describeError.js';
-
-const RETRY_ACTIONS = [
-    { id: 'retry', label: 'Try again' },
-    { id: 'cancel', label: 'Cancel' },
-];
 
 /** Returns `addPage()`, which scans another page and appends its rows as one undo step. */
 export function useAddPage(sheetId, showNotices) {
@@ -25,6 +20,7 @@ export function useAddPage(sheetId, showNotices) {
     const { getState, actions } = useEditorStore();
     const { startScan, createScanFromPage } = useScan();
     const { showDialog, showToast } = useDialogs();
+    const confirmRetry = useRetryDialog();
 
     function joinToSheet(page, imagePaths, removeRepeats) {
         return joinPage(getTable(getState()), createTable(page.grid, imagePaths), {
@@ -32,10 +28,10 @@ export function useAddPage(sheetId, showNotices) {
         });
     }
 
-    async function confirmRepeatRemoval(page) {
+    /** Resolves with 'remove' or 'keep'; any other result cancels the page. */
+    async function askAboutRepeats(page) {
         const { repeatedRowCount } = joinToSheet(page, [], false);
-        if (repeatedRowCount === 0) return false;
-        return (await showDialog(buildRepeatsDialog(repeatedRowCount))) === 'remove';
+        return repeatedRowCount === 0 ? 'keep' : showDialog(buildRepeatsDialog(repeatedRowCount));
     }
 
     async function appendPage(page, removeRepeats) {
@@ -57,13 +53,14 @@ export function useAddPage(sheetId, showNotices) {
         try {
             await storePage();
         } catch (error) {
-            const choice = await showDialog({ ...describeError(error), actions: RETRY_ACTIONS });
-            if (choice === 'retry') await runWithRetry(storePage);
+            if (await confirmRetry(error)) await runWithRetry(storePage);
         }
     }
 
     async function handlePageRead(page) {
-        const removeRepeats = await confirmRepeatRemoval(page);
+        const repeatsChoice = await askAboutRepeats(page);
+        if (repeatsChoice !== 'remove' && repeatsChoice !== 'keep') return;
+        const removeRepeats = repeatsChoice === 'remove';
         const join = joinToSheet(page, [], removeRepeats);
         const isOverflowing = join.overflowRowCount > 0 || join.overflowColCount > 0;
         if (!isOverflowing && join.addedRowCount === 0) {

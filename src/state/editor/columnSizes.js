@@ -1,4 +1,5 @@
-import { getColCount } from '../../sheet/table.js';
+import { findChangedCell } from './findChangedCell.js';
+import { findSpillCol } from './findSpillCol.js';
 
 /** Approximate advance widths in em. Text cannot be measured synchronously on a phone. */
 const MONO_WIDTH = 0.6;
@@ -13,8 +14,8 @@ const FIRST_CJK_CHARACTER = '\u2e80';
 
 /** Longer text wraps, so measuring further would not widen the column. */
 const MAX_TEXT_WIDTH = 15;
-const MIN_WRAPPED_HEADER_WIDTH = 7;
-const WRAPPED_HEADER_FRACTION = 0.65;
+const MIN_WRAPPED_HEADER_WIDTH = 6.5;
+const WRAPPED_HEADER_FRACTION = 0.62;
 
 function getCharacterWidth(character) {
     if (NARROW_CHARACTERS.includes(character)) return NARROW_WIDTH;
@@ -47,25 +48,41 @@ function measureHeaderCell(cell) {
     return cell.text.includes(' ') ? Math.min(width, wrappedWidth) : width;
 }
 
-function measureColumn({ rows, headerRow }, col, isNumeric) {
-    let width = headerRow ? measureHeaderCell(rows[0][col]) : 0;
-    for (let row = headerRow ? 1 : 0; row < rows.length; row++) {
-        const cell = rows[row][col];
-        const cellWidth = isNumeric ? cell.text.length * MONO_WIDTH : measureProportionalCell(cell);
-        width = Math.max(width, cellWidth);
+const measureMonoCell = (cell) => cell.text.length * MONO_WIDTH;
+
+function measureColumn({ rows, headerRow }, spillCols, col, isNumeric) {
+    const measureBodyCell = isNumeric ? measureMonoCell : measureProportionalCell;
+    let width = 0;
+    for (let row = 0; row < rows.length; row++) {
+        if (spillCols[row] === col) continue;
+        const measureCell = headerRow && row === 0 ? measureHeaderCell : measureBodyCell;
+        width = Math.max(width, measureCell(rows[row][col]));
     }
     return { isNumeric, textWidth: Math.min(width, MAX_TEXT_WIDTH) };
 }
 
+/** Returns the columns whose size the step from `previousTable` can affect, or null for all. */
+function findAffectedCols(previousTable, table) {
+    const changedCell = findChangedCell(previousTable, table);
+    if (!changedCell) return null;
+    const { row, col } = changedCell;
+    return [col, findSpillCol(previousTable.rows[row]), findSpillCol(table.rows[row])];
+}
+
 /**
- * Returns `{ isNumeric, textWidth }` per column, with `textWidth` in em. With `changedCell`, the
- * only position that differs since `previousSizes`, the other columns are reused.
+ * Returns `{ isNumeric, textWidth }` per column, with `textWidth` in em. Given `previous`, which is
+ * `{ table, columnSizes }`, a cell edit measures only the columns that it affects.
  */
-export function measureColumns(table, analysis, previousSizes, changedCell) {
-    return Array.from({ length: getColCount(table) }, (_, col) => {
-        const { isNumeric } = analysis.columns[col];
+export function measureColumns(table, analysis, previous) {
+    const affectedCols = previous ? findAffectedCols(previous.table, table) : null;
+    const spillCols = table.rows.map(findSpillCol);
+    return analysis.columns.map(({ isNumeric }, col) => {
         const isUnchanged =
-            changedCell && changedCell.col !== col && previousSizes[col].isNumeric === isNumeric;
-        return isUnchanged ? previousSizes[col] : measureColumn(table, col, isNumeric);
+            affectedCols &&
+            !affectedCols.includes(col) &&
+            previous.columnSizes[col].isNumeric === isNumeric;
+        return isUnchanged
+            ? previous.columnSizes[col]
+            : measureColumn(table, spillCols, col, isNumeric);
     });
 }

@@ -46,13 +46,13 @@ function setHistory(state, history) {
     if (history === state.history) return state;
     const table = history.present;
     const analysis = analyseTable(table, state.analysis);
-    const changedCell = findChangedCell(getTable(state), table);
+    const previous = { table: getTable(state), columnSizes: state.columnSizes };
     return {
         ...state,
         history,
         analysis,
         flaggedCounts: countFlags(analysis),
-        columnSizes: measureColumns(table, analysis, state.columnSizes, changedCell),
+        columnSizes: measureColumns(table, analysis, previous),
     };
 }
 

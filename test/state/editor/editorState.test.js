@@ -67,6 +67,13 @@ test('a cell edit measures only its own column again', () => {
     expect(edited.columnSizes[1]).toBe(state.columnSizes[1]);
 });
 
+test('a title that is alone in its row does not widen its column', () => {
+    const state = createState();
+    const inserted = applyEdit(state, { type: 'rowInsert', payload: { row: 1 } }, null);
+    const titled = confirmCell(typeInCell(inserted, A2, 'Dry goods, second delivery'));
+    expect(titled.columnSizes).toEqual(state.columnSizes);
+});
+
 const STRUCTURAL_TYPES = ['rowInsert', 'rowDelete', 'colInsert', 'colDelete', 'headerToggle'];
 
 function runStep(state, { kind, rowSeed, colSeed, text }) {

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../fakes/fakeServices.js';
+import { openSheet, scanPhoto } from '../support/flows.js';
+import { pressButton, renderApp, setLayout } from '../support/renderApp.js';
+import { seedSettings } from '../support/storedSheets.js';
+import {
+    addPage,
+    JOINED_ROWS,
+    leaveEditor,
+    NEW_ROWS,
+    openEditorWithTwoPages,
+} from './addPageSupport.js';
+import { getGridText, pressCell } from './editorSupport.js';
+
+test('a new cell’s preview comes from its own page', async () => {
+    const { services } = await openEditorWithTwoPages();
+    await pressCell('A6');
+    setLayout(screen.getByLabelText('This cell in the photo'), { width: 358, height: 68 });
+    const uri = services.files.getImageUri([...services.files.storedImages.keys()][1]);
+    expect(await screen.findByTestId('cell-crop-image')).toHaveProp('source', { uri });
+});
+
+test('the photo viewer pages through the photos', async () => {
+    await openEditorWithTwoPages();
+    await pressButton('Photo');
+    await pressButton('Next page');
+    expect(screen.getByRole('heading', { name: 'Page 2 of 2' })).toBeOnTheScreen();
+});
+
+test('the photo of an undone page is deleted on leaving', async () => {
+    const { services, sheet } = await openEditorWithTwoPages();
+    await pressButton('Undo');
+    await leaveEditor(services);
+    expect([...services.files.storedImages.keys()]).toEqual(sheet.imagePaths);
+});
+
+test('Delete removes the photo of every page', async () => {
+    const { services } = await openEditorWithTwoPages();
+    await leaveEditor(services);
+    await pressButton('Delete Supplies');
+    await pressButton('Delete');
+    expect(services.files.storedImages.size).toBe(0);
+});
+
+test('"keep photos" off removes the photo of every page', async () => {
+    const services = createFakeServices();
+    await seedSettings(services, { keepImages: false });
+    await renderApp(services);
+    await scanPhoto();
+    await addPage(services, NEW_ROWS);
+    await leaveEditor(services);
+    expect(services.files.storedImages.size).toBe(0);
+    await openSheet('Scan');
+    expect(getGridText()).toEqual(JOINED_ROWS);
+});
