@@ -41,7 +41,8 @@ export function DialogProvider({ children }) {
 
     return (
         <DialogContext value={dialogs}>
-            <View aria-hidden={overlay !== null} style={styles.content}>
+            {/* Not collapsable: toggling aria-hidden would otherwise reparent the native screens. */}
+            <View collapsable={false} aria-hidden={overlay !== null} style={styles.content}>
                 {children}
             </View>
             {overlay && (

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../components/Button.js';
 import CaptureLayout from '../components/capture/CaptureLayout.js';
@@ -26,6 +26,9 @@ export default function Camera({ navigation, route }) {
     const preview = useRef(null);
     const [status, setStatus] = useState('starting');
     const [isTorchOn, setIsTorchOn] = useState(false);
+
+    // The preview is unmounted behind Crop, so it has to report readiness again on return.
+    useEffect(() => navigation.addListener('blur', () => setStatus('starting')), [navigation]);
 
     const [openPhoto, isBusy] = useSingleFlight(async (getPhotoUri) => {
         try {

@@ -1,6 +1,5 @@
 import { configure } from '@testing-library/react-native';
 import { Image } from 'react-native';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { IMAGE_SIZE } from './createLines.js';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -12,9 +11,6 @@ Image.getSize = async (_uri, onSuccess) => {
     onSuccess?.(IMAGE_SIZE.width, IMAGE_SIZE.height);
     return IMAGE_SIZE;
 };
-
-// The test renderer has no native views, so Reanimated would warn about every animated ref.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // Rendering the whole app can take seconds on a busy two-core machine.
 configure({ asyncUtilTimeout: 10000 });

@@ -16,14 +16,15 @@ const ACCESSIBILITY_STEP = 0.1;
  */
 export default function CropHandle({ index, corner, size, onMove, onDragChange }) {
     const styles = useThemedStyles(createStyles);
-    const [dragOrigin, setDragOrigin] = useState(corner);
+    const [cornerAtDragStart, setCornerAtDragStart] = useState(null);
+    const dragOrigin = cornerAtDragStart ?? corner;
 
     const dragGesture = Gesture.Pan()
         .withTestId(`crop-corner-${index}`)
         .runOnJS(true)
         .minDistance(0)
         .onBegin(() => {
-            setDragOrigin(corner);
+            setCornerAtDragStart(corner);
             onDragChange(true);
         })
         .onUpdate(({ translationX, translationY }) =>
@@ -32,7 +33,10 @@ export default function CropHandle({ index, corner, size, onMove, onDragChange }
                 y: dragOrigin.y + translationY / size.height,
             }),
         )
-        .onFinalize(() => onDragChange(false));
+        .onFinalize(() => {
+            setCornerAtDragStart(null);
+            onDragChange(false);
+        });
 
     function handleAccessibilityAction({ nativeEvent: { actionName } }) {
         const step = actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;

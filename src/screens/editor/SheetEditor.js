@@ -69,7 +69,7 @@ export default function SheetEditor({ sheet, initialNotices, onBack }) {
 
     return (
         <>
-            <View aria-hidden={overlay !== null} style={styles.content}>
+            <View collapsable={false} aria-hidden={overlay !== null} style={styles.content}>
                 <SheetHeader sheet={sheet} onBack={onBack} onExport={openExport} />
                 <EditorNotices
                     saveError={saveError}
