@@ -17,11 +17,26 @@ function createGrid(cells, textAngle) {
         ...applyLimits(cells),
         headerRow: hasHeaderRow(cells),
         isSingleColumn: cells[0]?.length === 1,
-        quarterTurnCount: (8 - Math.round(textAngle / QUARTER_TURN)) % 4,
+        quarterTurnCount: (4 - Math.round(textAngle / QUARTER_TURN)) % 4,
     };
 }
 
-/** Arranges recognised lines in rows and columns. */
+/**
+ * Arranges recognised text in rows and columns; docs/grid-building.md explains the stages.
+ *
+ * A cell is `{ text, confidence, bbox }`, with `bbox` normalised in the image. An empty position has
+ * null for both; a position with ink that the recogniser skipped has no text and confidence 0.
+ *
+ * @param {object} input
+ * @param {RecognisedLine[]} input.lines - In any order; `corners` and `words` are optional.
+ * @param {{width: number, height: number}} input.imageSize - In pixels.
+ * @param {?Point[]} [input.cropCorners] - Four normalised corners; text outside them is dropped.
+ * @param {?GreyImage} [input.greyImage] - From decodeGreyImage, for ruling lines and unread ink.
+ * @returns {{rows: object[][], headerRow: boolean, isSingleColumn: boolean,
+ *     droppedRowCount: number, droppedColCount: number, truncatedCellCount: number,
+ *     quarterTurnCount: number}} `rows` is empty when there is no text; `quarterTurnCount` is the
+ *     number of clockwise quarter turns that make the image upright.
+ */
 export function buildGrid({ lines, imageSize, cropCorners = null, greyImage = null }) {
     const page = deskewPage({ lines, imageSize, cropCorners, greyImage });
     if (!page) return createGrid([], 0);

@@ -21,6 +21,14 @@ export function createVote(start, end, weight, scope) {
     };
 }
 
+/** Among equal scores the widest range wins, then the most central, which halves the recursion. */
+function isBetterRange(range, best) {
+    if (Math.abs(range.score - best.score) > SCORE_TOLERANCE) return range.score > best.score;
+    return range.length === best.length
+        ? range.distance < best.distance
+        : range.length > best.length;
+}
+
 /** Returns the middle bin of a range with the highest total weight, and that weight. */
 function findBestBin(votes) {
     const offset = getMin(votes, (vote) => vote.firstBin);
@@ -29,16 +37,16 @@ function findBestBin(votes) {
         changes[firstBin - offset] += weight;
         changes[lastBin - offset + 1] -= weight;
     }
-    let best = { bin: offset, score: -Infinity, length: 0 };
+    const middleBin = offset + changes.length / 2;
+    let best = { score: -Infinity };
     let score = changes[0];
     let start = 0;
     for (let index = 1; index < changes.length; index++) {
         if (Math.abs(changes[index]) < SCORE_TOLERANCE) continue;
         const length = index - start;
-        const isTie = Math.abs(score - best.score) < SCORE_TOLERANCE;
-        if (isTie ? length > best.length : score > best.score) {
-            best = { bin: offset + start + Math.floor(length / 2), score, length };
-        }
+        const bin = offset + start + Math.floor(length / 2);
+        const range = { bin, score, length, distance: Math.abs(bin - middleBin) };
+        if (isBetterRange(range, best)) best = range;
         score += changes[index];
         start = index;
     }

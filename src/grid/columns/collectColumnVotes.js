@@ -10,19 +10,20 @@ const RULING_MARGIN = 0.2;
 const RULING_SCOPE = 0.6;
 
 /**
- * Returns the weight of each text row's votes against separators. A row with one phrase may be a
- * title, a footnote or a paragraph, so a whole run of them counts for one table row at most.
+ * Returns the weight of each text row's votes. A row outside the table or with one phrase may be a
+ * title, a letterhead or a paragraph, so a whole run of them counts for one table row at most.
  */
 function getRowWeights(phraseRows) {
+    const isProse = phraseRows.map(({ phrases, isInTable }) => !isInTable || phrases.length === 1);
     const weights = phraseRows.map(() => 1);
     let runStart = 0;
-    phraseRows.forEach(({ phrases }, index) => {
-        if (phrases.length > 1) runStart = index + 1;
-        else if (phraseRows[index + 1]?.phrases.length !== 1) {
+    for (let index = 0; index < phraseRows.length; index++) {
+        if (!isProse[index]) runStart = index + 1;
+        else if (!isProse[index + 1]) {
             const runLength = index + 1 - runStart;
             weights.fill(Math.min(MAX_PROSE_WEIGHT, 1 / runLength), runStart, index + 1);
         }
-    });
+    }
     return weights;
 }
 
@@ -46,7 +47,13 @@ export function collectColumnVotes(phraseRows) {
             addPhraseVotes(votes, phrase, rowWeights[rowIndex]);
             if (index === 0) return;
             const start = phrases[index - 1].right - BOX_PADDING;
-            votes.push(createVote(start, phrase.left + BOX_PADDING, phrase.gapScores[0]));
+            votes.push(
+                createVote(
+                    start,
+                    phrase.left + BOX_PADDING,
+                    rowWeights[rowIndex] * phrase.gapScores[0],
+                ),
+            );
         });
         for (const x of rulingPositions) {
             const scope = { start: x - RULING_SCOPE, end: x + RULING_SCOPE };

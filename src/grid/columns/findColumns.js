@@ -11,6 +11,8 @@ import { BOX_PADDING, collectColumnVotes } from './collectColumnVotes.js';
  */
 
 const MIN_SEPARATOR_SCORE = 0.4;
+/** A row with this many phrases belongs to the table even if most rows have more. */
+const TABLE_PHRASE_COUNT = 4;
 const MIN_VALUE_SHARE = 0.5;
 /** In text heights. */
 const MIN_SPARSE_COLUMN_GAP = 0.8;
@@ -18,6 +20,19 @@ const MIN_SPARSE_COLUMN_GAP = 0.8;
 const getLeft = (phrase) => phrase.left;
 const getRight = (phrase) => phrase.right;
 const getY = (phrase) => phrase.y;
+
+/** Adds `isInTable`: the table runs from the first to the last row with the usual phrase count. */
+function markTableRows(phraseRows) {
+    const counts = phraseRows.map(({ phrases }) => phrases.length);
+    const usualCount = getMedian(counts.filter((count) => count > 1)) ?? 1;
+    const isFull = counts.map((count) => count >= Math.min(usualCount, TABLE_PHRASE_COUNT));
+    const firstIndex = isFull.indexOf(true);
+    const lastIndex = isFull.lastIndexOf(true);
+    return phraseRows.map((row, index) => ({
+        ...row,
+        isInTable: firstIndex <= index && index <= lastIndex,
+    }));
+}
 
 /** Returns the phrases that lie within each interval between `separators`. */
 function groupByInterval(phrases, separators) {
@@ -72,8 +87,10 @@ function createColumn(phrases, start, end) {
 /** Returns the Columns from left to right; there is at least one. */
 export function findColumns(phraseRows) {
     const phrases = phraseRows.flatMap((row) => row.phrases);
-    const votedSeparators = findSeparators(collectColumnVotes(phraseRows), MIN_SEPARATOR_SCORE);
-    const separators = groupByInterval(phrases, votedSeparators)
+    const markedRows = markTableRows(phraseRows);
+    const tablePhrases = markedRows.flatMap((row) => (row.isInTable ? row.phrases : []));
+    const votedSeparators = findSeparators(collectColumnVotes(markedRows), MIN_SEPARATOR_SCORE);
+    const separators = groupByInterval(tablePhrases, votedSeparators)
         .flatMap(findSparseSeparators)
         .concat(votedSeparators)
         .sort((first, second) => first - second);

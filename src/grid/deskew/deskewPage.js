@@ -42,12 +42,14 @@ function analyseImage(greyImage, wordsByLine, { textAngle, textHeight, imageSize
 
 /** Returns the PageWords of one line, from left to right. */
 function placeWords(words, { toPage }, { textAngle, textHeight }) {
+    const isRotated = Math.abs(Math.sin(words[0].box.angle - textAngle)) > Math.SQRT1_2;
+    // Rotated headings differ in length but end at the same height, where a level one would be.
+    const getBottom = ({ box }) => toPage(box).y + box.width / textHeight / 2;
+    const rotatedY = isRotated ? getMax(words, getBottom) - 0.5 : null;
     const pageWords = words.map((word) => {
-        const { box } = word;
-        const { x, y } = toPage(box);
-        const isRotated = Math.abs(Math.sin(box.angle - textAngle)) > Math.SQRT1_2;
-        const halfWidth = (isRotated ? box.height : box.width) / textHeight / 2;
-        return { ...word, left: x - halfWidth, right: x + halfWidth, y, isRotated };
+        const { x, y } = toPage(word.box);
+        const halfWidth = (isRotated ? word.box.height : word.box.width) / textHeight / 2;
+        return { ...word, left: x - halfWidth, right: x + halfWidth, y: rotatedY ?? y, isRotated };
     });
     return pageWords.sort((first, second) => first.left - second.left);
 }

@@ -8,8 +8,9 @@ const MIN_TOTAL_DIRECTED_LENGTH = 12;
 
 /** Returns the two ends of the axis of `line`, or null when its direction was not measured. */
 export function getLineAxis({ box, words }) {
-    if (box)
+    if (box) {
         return { from: getAxisPoint(box, -box.width / 2), to: getAxisPoint(box, box.width / 2) };
+    }
     if (words.length < 2) return null;
     return { from: words[0].bounds, to: words[words.length - 1].bounds };
 }

@@ -3,6 +3,7 @@ import { fitLeastSquares, getDotProduct } from './leastSquares.js';
 
 /** Shear and keystone. */
 const getTerms = (u, v) => [v, u * v, v * v];
+/** The expected magnitude of each term, as a share of the table's radius. */
 const TERM_DEVIATIONS = [0.06, 0.08, 0.01];
 /** The tolerance of each pass, in text heights; it narrows as the fit improves. */
 const TOLERANCES = [0.6, 0.4, 0.25, 0.15, 0.1];
@@ -10,7 +11,7 @@ const LINK_DEVIATION = 0.12;
 const LINKED_BOX_COUNT = 3;
 const MAX_LINK_COUNT = 300;
 
-/** Pairs each box with the few boxes above it that share its horizontal centre or an edge. */
+/** Pairs each box with the few boxes above it that cover its horizontal centre. */
 function linkNeighbours(boxes) {
     const boxesByBucket = new Map();
     const links = [];
@@ -25,10 +26,21 @@ function linkNeighbours(boxes) {
     return sampleEvenly(links, MAX_LINK_COUNT);
 }
 
+/** Returns the candidate that best agrees with `coefficients`, weighted by Geman-McClure loss. */
+function selectEquation(candidates, coefficients, tolerance) {
+    let best = candidates[0];
+    for (const equation of candidates) {
+        const residual = equation.target - getDotProduct(equation.terms, coefficients);
+        equation.weight = 1 / (equation.deviation * (1 + (residual / tolerance) ** 2)) ** 2;
+        if (equation.weight > best.weight) best = equation;
+    }
+    return best;
+}
+
 /**
  * Fits the horizontal displacement that shear and keystone give to each point.
  * @param {{x, y, left, right}[]} boxes - The recognised lines, in text heights, with level rows.
- * @param {{from, to, deviation}[]} guides - Pairs of points known to be plumb on the page.
+ * @param {Guide[]} guides - Pairs of points known to be plumb on the page.
  * @param {number} radius - The distance from the origin to the farthest box.
  * @returns {(x: number, y: number) => number}
  */
@@ -56,15 +68,4 @@ export function fitColumnOffset(boxes, guides, radius) {
         coefficients = fitLeastSquares(equations, priorDeviations);
     }
     return (x, y) => getDotProduct(getTerms(x / radius, y / radius), coefficients);
-}
-
-/** Returns the candidate that best agrees with `coefficients`, weighted by Geman-McClure loss. */
-function selectEquation(candidates, coefficients, tolerance) {
-    let best = candidates[0];
-    for (const equation of candidates) {
-        const residual = equation.target - getDotProduct(equation.terms, coefficients);
-        equation.weight = 1 / (equation.deviation * (1 + (residual / tolerance) ** 2)) ** 2;
-        if (equation.weight > best.weight) best = equation;
-    }
-    return best;
 }

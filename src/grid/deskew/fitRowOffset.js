@@ -7,6 +7,7 @@ const getTerms = (u, v) => [u, u * v, u * u, u * u * u, u * u * v, u * v * v, u 
 const TERM_DEVIATIONS = [0.05, 0.08, 0.03, 0.015, 0.02, 0.01, 0.005];
 /** Near neighbours are linked first; each fit then makes longer links unambiguous. */
 const LINK_LENGTHS = [0, 3, 6, 12, 24, Infinity, Infinity];
+/** In text heights. */
 const MAX_LINK_OFFSET = 0.6;
 const LINK_DEVIATION = 0.12;
 const BUCKETS_PER_TEXT_HEIGHT = 4;
@@ -27,8 +28,8 @@ function linkNeighbours(boxes, coefficients, maxLength) {
             if (entry.box.x > box.left) continue;
             if (!nearest || entry.box.x > nearest.x) nearest = entry.box;
         }
-        if (nearest && box.left - nearest.right <= maxLength)
-            links.push({ from: nearest, to: box });
+        const isLinked = nearest && box.left - nearest.right <= maxLength;
+        if (isLinked) links.push({ from: nearest, to: box });
         lastEntryByBucket.set(bucket, { box, y });
     }
     return sampleEvenly(links, MAX_LINK_COUNT);
@@ -46,20 +47,20 @@ function reweightEquation(equation, coefficients) {
 }
 
 /**
- * Fits the vertical displacement that keystone and page curl give to each point.
+ * Fits the vertical displacement that keystone and page curl give to each point: a polynomial under
+ * which the guides, and each box and its left neighbour, are as level as possible.
  * @param {{x, y, left, right}[]} boxes - The recognised lines, in text heights.
- * @param {{from, to, deviation}[]} guides - Pairs of points known to be level on the page.
+ * @param {Guide[]} guides - Pairs of points known to be level on the page.
  * @param {number} radius - The distance from the origin to the farthest box.
  * @returns {(x: number, y: number) => number}
  */
 export function fitRowOffset(boxes, guides, radius) {
-    const getPointTerms = ({ x, y }) => getTerms(x / radius, y / radius);
-    const addTerms = (point) => ({
-        x: point.x,
-        y: point.y,
-        left: point.left,
-        right: point.right,
-        terms: getPointTerms(point),
+    const addTerms = ({ x, y, left, right }) => ({
+        x,
+        y,
+        left,
+        right,
+        terms: getTerms(x / radius, y / radius),
     });
     const sortedBoxes = boxes.map(addTerms).sort((first, second) => first.x - second.x);
     const guideEquations = guides.map(({ from, to, deviation }) =>

@@ -34,8 +34,8 @@ function collectBlockVotes(blocks) {
 function areSeparateRows(upperRow, lowerRow) {
     const distance = lowerRow.y - upperRow.y;
     if (distance < MIN_ROW_DISTANCE) return false;
-    if (lowerRow.bandIndex !== upperRow.bandIndex) return true;
-    if (lowerRow.isInSingleRowBand || (lowerRow.isHeader && upperRow.isHeader)) return false;
+    if (lowerRow.band !== upperRow.band) return true;
+    if (lowerRow.band.isSingleRow || (lowerRow.isHeader && upperRow.isHeader)) return false;
     return distance > MIN_ROW_PITCH_SHARE * lowerRow.rowPitch;
 }
 

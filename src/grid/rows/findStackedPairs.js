@@ -59,3 +59,7 @@ export function findStackedPairs(textRows, rulings) {
         return pairs;
     });
 }
+
+export function isValuePair({ upper, lower }) {
+    return upper.isValue && lower.isValue;
+}

@@ -1,18 +1,20 @@
 import { getAlignmentError } from '../geometry.js';
 import { getMax, getMean } from '../statistics.js';
+import { isValuePair } from './findStackedPairs.js';
 import { isTight, scoreContinuation } from './scoreContinuation.js';
 
 /**
  * The lines of one cell. `top` and `bottom` are the centres of the first and last; `hasKey` means
- * that the first is level with text in the first column.
+ * that the first is level with text in the first column, `hasAmount` that any is with an amount.
  * @typedef {{fragments: Fragment[], col: number, lastCol: number, top: number, bottom: number,
- *     hasKey: boolean}} Block
+ *     hasKey: boolean, hasAmount: boolean}} Block
  */
 
 /** In text heights. */
 const MAX_WRAP_PITCH = 2;
 const MAX_HEADER_ALIGNMENT_ERROR = 1;
 const LEVEL_TOLERANCE = 0.5;
+
 const MIN_CONTINUATION_SCORE = 1.5;
 
 /** Tests for a date or a range of times that wraps in the first column: "12 Mar" over "2026". */
@@ -26,27 +28,33 @@ function isWrappedKey(pair) {
 function decideByStructure(pair) {
     const { upper, lower, upperRow, lowerRow, column } = pair;
     if (pair.isRuled || pair.isBranching) return false;
-    if (lowerRow.isInSingleRowBand && lowerRow.bandIndex === upperRow.bandIndex) return true;
+    if (lowerRow.band.isSingleRow && lowerRow.band === upperRow.band) return true;
     if (pair.pitch > MAX_WRAP_PITCH) return false;
-    if (upper.isValue && lower.isValue && column.holdsValues) return isWrappedKey(pair);
-    if (upperRow.isHeader && lowerRow.isHeader)
+    if (isValuePair(pair) && column.holdsValues) return isWrappedKey(pair);
+    if (upperRow.isHeader && lowerRow.isHeader) {
         return getAlignmentError(upper, lower) < MAX_HEADER_ALIGNMENT_ERROR;
+    }
     if (lower.isValue && column.holdsValues) return false;
-    if (upperRow.isHeader && upper.col === 0 && !isTight(pair)) return false;
-    return null;
+    const startsBody = upperRow.isHeader && lower.col === 0 && !isTight(pair);
+    return startsBody ? false : null;
 }
 
-/** Returns the pairs of one text row whose lower fragment continues the cell above it. */
+/**
+ * Returns the pairs of one text row whose lower fragment continues the cell above it. The pairs that
+ * the structure leaves open are decided together, so that a row is never half joined.
+ */
 function selectContinuations(pairs) {
     const decisions = pairs.map(decideByStructure);
-    const breaks = pairs.filter((pair, index) => decisions[index] === false && !pair.isRuled);
-    const lastBreakY = getMax(breaks, ({ upper }) => upper.y);
-    const undecided = pairs.filter(
-        (pair, index) => decisions[index] === null && lastBreakY < pair.block.top - LEVEL_TOLERANCE,
-    );
-    const settled = pairs.filter((_, index) => decisions[index]);
-    const isContinued = getMean(undecided, scoreContinuation) >= MIN_CONTINUATION_SCORE;
-    return isContinued ? [...settled, ...undecided] : settled;
+    const settled = pairs.filter((_, index) => decisions[index] === true);
+    // Where one cell of a row ends, all do. A ruling line proves nothing about the cells that it
+    // does not cross: they may span rows.
+    const ended = pairs.filter((pair, index) => decisions[index] === false && !pair.isRuled);
+    const lowestEndY = getMax(ended, ({ upper }) => upper.y);
+    const isInEndedRow = ({ block }) => lowestEndY >= block.top - LEVEL_TOLERANCE;
+    const open = pairs.filter((pair, index) => decisions[index] === null && !isInEndedRow(pair));
+    const isContinued =
+        open.length > 0 && getMean(open, scoreContinuation) >= MIN_CONTINUATION_SCORE;
+    return isContinued ? [...settled, ...open] : settled;
 }
 
 function createBlock({ col, lastCol, y }, textRow) {

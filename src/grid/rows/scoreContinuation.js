@@ -8,8 +8,9 @@ const LOOSE_PITCH = 1.15;
 /** In text heights. */
 const SPACE_WIDTH = 0.5;
 const MIN_INDENT = 0.4;
-const OPEN_ENDING = /(?:[,&/、，-]|\([^)]*|\b(?:and|or|of|the|for|in|to|with|from|by|per))$/;
 
+/** Endings that a cell rarely has: a comma, a hyphen, an unclosed bracket, a conjunction. */
+const OPEN_ENDING = /(?:[,&/、，-]|\([^)]*|\b(?:and|or|of|the|for|in|to|with|from|by|per))$/;
 /** An aside such as "(per 100 g)", but not an item number such as "(a)". */
 const PARENTHETICAL = /^\([^)]{3}/;
 
@@ -28,9 +29,13 @@ function isOutdented({ upper, lower }) {
     return lower.left < upper.left && getAlignmentError(upper, lower) > MIN_INDENT;
 }
 
+function continuesInLowerCase({ lower, block }) {
+    return startsInLowerCase(lower.text) && !startsInLowerCase(block.fragments[0].text);
+}
+
 /** A cell that ruling lines leave open beside several rows is exempt: it spans those rows. */
 function repeatsAmount({ upperRow, lowerRow, block }) {
-    return block.hasAmount && lowerRow.hasAmount && upperRow.bandIndex === lowerRow.bandIndex;
+    return block.hasAmount && lowerRow.hasAmount && upperRow.band === lowerRow.band;
 }
 
 function lacksKey({ lowerRow, block }) {
@@ -44,20 +49,18 @@ function isSparse({ lowerRow, colCount }) {
 
 /** Signs that `lower` continues the cell of `upper` (weight > 0) or starts a cell (weight < 0). */
 const EVIDENCE = [
+    // Spacing and alignment.
     { weight: 2, test: isTight },
     { weight: -2, test: ({ pitch, lowerRow }) => pitch > LOOSE_PITCH * lowerRow.rowPitch },
-    {
-        weight: 2,
-        test: ({ lower, block }) =>
-            startsInLowerCase(lower.text) && !startsInLowerCase(block.fragments[0].text),
-    },
+    { weight: -1, test: hasRoomForNextWord },
+    { weight: -1.5, test: isOutdented },
+    // Wording.
+    { weight: 2, test: continuesInLowerCase },
     { weight: 2.5, test: ({ lower }) => PARENTHETICAL.test(lower.text) },
     { weight: 1.5, test: ({ upper }) => !upper.isValue && OPEN_ENDING.test(upper.text) },
     { weight: -2, test: ({ upper }) => upper.text.endsWith(':') },
     { weight: -1.5, test: ({ upper }) => upper.isValue },
-    { weight: -1, test: hasRoomForNextWord },
-    { weight: -1.5, test: isOutdented },
-    // A row starts with its key in the first column; the further lines of its cells have none.
+    // The other columns: a row has one key, on its first line, and one line of amounts.
     { weight: 1, test: lacksKey },
     { weight: 1.5, test: (pair) => lacksKey(pair) && isSparse(pair) },
     { weight: -3, test: repeatsAmount },

@@ -1,19 +1,19 @@
-import { getOverlap } from '../geometry.js';
-import { getMax, getMean, getMin } from '../statistics.js';
+import { getMean } from '../statistics.js';
 
 /** Lines whose centres differ by less than this many text heights are in the same text row. */
 const MAX_CENTRE_OFFSET = 0.5;
 
 /**
- * Groups recognised lines that are level with each other.
- * @returns {{y: number, words: PlacedWord[]}[]} Top to bottom, with words from left to right.
+ * Groups recognised lines that are level with each other into text rows. A row of the table has
+ * one text row, or several if its cells wrap.
+ * @returns {{y: number, words: PageWord[]}[]} Top to bottom, with words from left to right.
  */
 export function groupTextRows(wordsByLine) {
     const lines = wordsByLine
         .map((words) => ({
             words,
             y: getMean(words, (word) => word.y),
-            left: getMin(words, (word) => word.left),
+            left: words[0].left,
         }))
         .sort((first, second) => first.y - second.y);
     const groups = [];

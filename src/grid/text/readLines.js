@@ -1,9 +1,10 @@
 import { getDistance, getMidpoint, toPixels } from '../geometry.js';
 
 /**
- * A RecognisedLine or one of its words in image pixels. `bounds` is the axis-aligned box, given by
- * its centre and size; `box` is the OrientedBox, or null when the recogniser gave no corners.
- * @typedef {{text: string, confidence: number, bounds: object, box: ?object, words: object[]}} Line
+ * A RecognisedLine in image pixels. `bounds` is the axis-aligned box, given by its centre and size;
+ * `box` is null when the recogniser gave no corners; `words` is empty when it gave no words.
+ * @typedef {{text: string, confidence: number, bounds: object, box: ?OrientedBox,
+ *     isAngleReliable: boolean, words: object[]}} Line
  */
 
 const MIN_BOX_SIZE_PIXELS = 1;

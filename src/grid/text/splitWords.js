@@ -2,10 +2,10 @@ import { getAxisPoint } from '../geometry.js';
 import { estimateTextWidth } from './textPatterns.js';
 
 /**
- * Text without whitespace. `lineIndex` identifies its recognised line; `isAttached` means that no
- * whitespace precedes it in that line; `followsRuling` that a ruling line read as text does.
+ * Text without whitespace. `lineIndex` and `offset` locate it in the recognised lines; `isAttached`
+ * means that no whitespace precedes it there, `followsRuling` that a ruling line read as text does.
  * @typedef {{text: string, confidence: number, box: OrientedBox, lineIndex: number,
- *     isAttached: boolean, followsRuling: boolean}} Word
+ *     offset: number, isAttached: boolean, followsRuling: boolean}} Word
  */
 
 /** Ruling lines as recognisers read them: vertical bars and dot leaders. */

@@ -1,0 +1,122 @@
+import { buildGrid } from '../../src/grid/buildGrid.js';
+import { photographPage } from './support/photographPage.js';
+import { formatRows } from './support/recognisePage.js';
+
+const readPhoto = (pageText) => formatRows(buildGrid(photographPage(pageText)));
+
+/** Returns the `[row, col]` of each cell that has ink but no text. */
+function findUnreadPositions(pageText) {
+    return buildGrid(photographPage(pageText)).rows.flatMap((cells, row) =>
+        cells.flatMap(({ text, confidence }, col) =>
+            !text && confidence === 0 ? [[row, col]] : [],
+        ),
+    );
+}
+
+describe('ruling lines', () => {
+    test('join the lines between them when every row is ruled', () => {
+        const page = `
+            ------------------------------
+            Monday         Tuesday
+            ------------------------------
+            Maths          English
+            Mr Jones       Ms Patel
+            ------------------------------
+            Art            Physics
+            Ms Lee         Mr Okoro
+            ------------------------------`;
+        expect(readPhoto(page)).toEqual([
+            'Monday|Tuesday',
+            'Maths Mr Jones|English Ms Patel',
+            'Art Ms Lee|Physics Mr Okoro',
+        ]);
+    });
+
+    test('separate lines that read as one wrapped cell', () => {
+        const page = `
+            Soup of the day,      4.50
+            ------------------------------
+            bread roll
+            ------------------------------
+            Cheese               12.00`;
+        expect(readPhoto(page)).toEqual(['Soup of the day,|4.50', 'bread roll|', 'Cheese|12.00']);
+    });
+
+    test('do not join the body when only the header is ruled', () => {
+        const page = `
+            Staff list
+            North store
+            ------------------------------
+            Name           Team
+            ------------------------------
+            Amal           Sales
+            Chen           Stores
+            ------------------------------
+            Correct in March`;
+        expect(readPhoto(page).slice(3, 5)).toEqual(['Amal|Sales', 'Chen|Stores']);
+    });
+
+    test('do not join the rows of a ruled group', () => {
+        const page = `
+            ------------------------------
+            Name           Team
+            ------------------------------
+            Amal           Sales
+            Chen           Sales
+            Dora           Sales
+            ------------------------------
+            Emil           Office
+            Femi           Office
+            Gita           Office
+            ------------------------------`;
+        expect(readPhoto(page)).toHaveLength(7);
+    });
+});
+
+describe('unread ink', () => {
+    test('marks the cells with a check mark and no others', () => {
+        const page = `
+            Name       Monday     Tuesday
+            Amal         ✓
+            Chen                     ✓
+            Dora`;
+        expect(findUnreadPositions(page)).toEqual([
+            [1, 1],
+            [2, 2],
+        ]);
+    });
+
+    test('adds a ruled row in which nothing was read', () => {
+        const page = `
+            ------------------------------
+            Count          Price
+            ------------------------------
+              ✓              ✓
+            ------------------------------
+            120            0.15
+            ------------------------------`;
+        expect(findUnreadPositions(page)).toEqual([
+            [1, 0],
+            [1, 1],
+        ]);
+    });
+
+    test('adds a ruled column in which nothing was read', () => {
+        const page = `
+            |  ✓  |  Bolts    |  120  |
+            |  ✓  |  Washers  |  850  |
+            |     |  Hinges   |  160  |`;
+        expect(findUnreadPositions(page)).toEqual([
+            [0, 0],
+            [1, 0],
+        ]);
+    });
+
+    test('adds no column for an empty space between ruling lines', () => {
+        const page = `
+            |     |  Bolts    |  120  |
+            |     |  Washers  |  850  |
+            |     |  Hinges   |  160  |`;
+        expect(readPhoto(page)).toEqual(['Bolts|120', 'Washers|850', 'Hinges|160']);
+    });
+});
