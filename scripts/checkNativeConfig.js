@@ -14,9 +14,11 @@ import {
 } from './checkSupport.js';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
-const RELEASE_PERMISSIONS = ['CAMERA', 'VIBRATE', 'ACCESS_NETWORK_STATE'].map(
-    (name) => `android.permission.${name}`,
-);
+/** Granted without a prompt, and unable to read or send the user's data. */
+const HARMLESS_PERMISSIONS = [
+    'android.permission.VIBRATE',
+    'android.permission.ACCESS_NETWORK_STATE',
+];
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 /** A build phase of expo-dev-client strips the local network description from release builds. */
 const IOS_USAGE_KEYS = ['Camera', 'PhotoLibrary', 'LocalNetwork'].map(
@@ -112,10 +114,14 @@ async function getMergedPermissions(sourceSets, libraryManifestPaths) {
 
 async function checkAndroidPermissions(expoModules) {
     const libraryManifestPaths = findLibraryManifests(expoModules);
+    const releasePermissions = await getMergedPermissions(
+        ['main', 'release'],
+        libraryManifestPaths,
+    );
     reportListCheck(
         `android: release permissions, with ${libraryManifestPaths.length} library manifests`,
-        await getMergedPermissions(['main', 'release'], libraryManifestPaths),
-        RELEASE_PERMISSIONS,
+        releasePermissions.filter((name) => !HARMLESS_PERMISSIONS.includes(name)),
+        ['android.permission.CAMERA'],
     );
     const debugPermissions = await getMergedPermissions(['main', 'debug'], libraryManifestPaths);
     reportCheck(

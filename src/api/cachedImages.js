@@ -8,7 +8,6 @@ const IMPORT_DIRECTORY_NAME = 'ImageImport';
 /** Where expo-camera, expo-image-picker and expo-image-manipulator write, inside the cache. */
 const LIBRARY_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
 const JPEG_END_MARKER = [0xff, 0xd9];
-const IN_USE_DURATION_MS = 30_000;
 /** Rounded down, because some Android versions report modification times in whole seconds. */
 const LAUNCH_TIME = new Date().setMilliseconds(0);
 
@@ -36,18 +35,17 @@ export async function deleteCachedImage(uri) {
 }
 
 /**
- * Deletes the images in the cache, except those written moments ago by this process: an incoming
- * share or a restored picker result can be on its way to the Crop screen.
+ * Deletes the images that earlier processes left in the cache. Those of this process can be in use
+ * by an open screen or an incoming share, whose owner deletes them with `deleteCachedImage`.
  */
 export async function clearImageCaches() {
     const subdirectories = [IMPORT_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES].map(
         (name) => new Directory(Paths.cache, name),
     );
-    const inUseSince = Math.max(LAUNCH_TIME, Date.now() - IN_USE_DURATION_MS);
     // expo-share-intent copies Android shares to the root of the cache.
     [Paths.cache, ...subdirectories]
         .flatMap(listFiles)
-        .filter((file) => file.lastModified < inUseSince)
+        .filter((file) => file.lastModified < LAUNCH_TIME)
         .forEach(deleteIfPresent);
 }
 

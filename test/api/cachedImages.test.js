@@ -76,13 +76,13 @@ describe('clearImageCaches', () => {
         expect(file.exists).toBe(false);
     });
 
-    test('deletes a file that this process wrote a minute ago', async () => {
-        const file = createFile(Paths.cache, 'Camera/photo.jpg');
+    test('retains an image that has been open in Crop for a minute', async () => {
+        const file = createFile(Paths.cache, 'ImageImport/photo.jpg');
         const writeTime = Date.now();
         mockModificationTime(writeTime);
         jest.spyOn(Date, 'now').mockReturnValue(writeTime + 60_000);
         await clearImageCaches();
-        expect(file.exists).toBe(false);
+        expect(file.exists).toBe(true);
     });
 
     test('retains a share that has just arrived', async () => {
