@@ -11,7 +11,7 @@ export const SWITCHES = {
         label: 'Recogniser',
         values: { working: 'Working', slow: 'Slow', failing: 'Failing' },
     },
-    disk: { label: 'Disk', values: { free: 'Free', full: 'Full' } },
+    disk: { label: 'Disk', values: { free: 'Free', full: 'Full', unreadable: 'Unreadable' } },
     shareSheet: {
         label: 'Share sheet',
         values: { download: 'Download', cancel: 'Cancel', failing: 'Failing' },

@@ -4,7 +4,8 @@ const ACTION_TIMEOUT_MS = 90_000;
 
 /**
  * Opens the preview at `url`, without the phone frame, in a new context with empty storage.
- * `parameters` are URL parameters; the other options go to `browser.newContext`.
+ * `parameters` are URL parameters, `onContext(context)` runs before the first request, and the
+ * other options go to `browser.newContext`.
  */
 export async function openPreview(browser, url, { parameters, onContext, ...contextOptions } = {}) {
     const context = await browser.newContext({

@@ -1,4 +1,4 @@
-/** A labelled row of buttons. `options` maps values to labels; `value` is the pressed one, if any. */
+/** A labelled row of buttons. `options` maps values to labels; `value` is the pressed one. */
 export default function ChoiceRow({ label, options, value, onChoose }) {
     return (
         <div className="choice-row" role="group" aria-label={label}>

@@ -11,9 +11,9 @@ import { SCAN_STATES } from './scanStates.js';
 
 const USAGE =
     'Usage: npm run screenshots -- OUTPUT_DIRECTORY [--width POINTS] [--height POINTS] ' +
-    '[--scale FACTOR] [--states REGEX]';
+    '[--scale FACTOR] [--theme light|dark] [--states REGEX]';
 const STEP_TIMEOUT_MS = 30_000;
-const ANIMATION_SETTLE_MS = 500;
+const ANIMATION_SETTLE_MS = 900;
 
 /** Each state maps its name to { parameters?, reach(page) }. */
 const STATES = { ...LIBRARY_STATES, ...SCAN_STATES, ...EDITOR_STATES, ...EXPORT_STATES };
@@ -25,6 +25,7 @@ function parseOptions() {
             width: { type: 'string', default: `${PHONE_VIEWPORT.width}` },
             height: { type: 'string', default: `${PHONE_VIEWPORT.height}` },
             scale: { type: 'string', default: '2' },
+            theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
             states: { type: 'string', default: '' },
         },
     });
@@ -35,21 +36,24 @@ function parseOptions() {
         process.exit(1);
     }
     const contextOptions = { viewport: { width, height }, deviceScaleFactor: scale };
-    return { outputDirectory: positionals[0], stateNames, contextOptions };
+    return {
+        outputDirectory: positionals[0],
+        stateNames,
+        colorSchemes: values.theme,
+        contextOptions,
+    };
 }
 
-async function captureState({ browser, url }, stateName, { outputDirectory, contextOptions }) {
+async function captureState({ browser, url }, options, stateName, colorScheme) {
+    const { outputDirectory, contextOptions } = options;
     const { parameters, reach } = STATES[stateName];
-    const page = await openPreview(browser, url, { parameters, ...contextOptions });
+    const page = await openPreview(browser, url, { parameters, colorScheme, ...contextOptions });
     try {
         page.setDefaultTimeout(STEP_TIMEOUT_MS);
         await reach(page);
-        for (const colorScheme of ['light', 'dark']) {
-            await page.emulateMedia({ colorScheme });
-            await page.waitForTimeout(ANIMATION_SETTLE_MS);
-            const outputPath = path.join(outputDirectory, `${stateName}.${colorScheme}.png`);
-            await page.screenshot({ path: outputPath, caret: 'initial' });
-        }
+        await page.waitForTimeout(ANIMATION_SETTLE_MS);
+        const outputPath = path.join(outputDirectory, `${stateName}.${colorScheme}.png`);
+        await page.screenshot({ path: outputPath, caret: 'initial' });
     } finally {
         await page.context().close();
     }
@@ -60,7 +64,9 @@ await mkdir(options.outputDirectory, { recursive: true });
 const session = await startSession();
 for (const stateName of options.stateNames) {
     try {
-        await captureState(session, stateName, options);
+        await Promise.all(
+            options.colorSchemes.map((scheme) => captureState(session, options, stateName, scheme)),
+        );
         console.log(`captured ${stateName}`);
     } catch (error) {
         // The remaining states are still worth capturing.

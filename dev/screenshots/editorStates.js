@@ -1,4 +1,10 @@
-import { addSamplePage, editCell, getCell, scrollGridToEnd } from '../browser/actions.js';
+import {
+    addSamplePage,
+    editCell,
+    getCell,
+    getScanCard,
+    scrollGridToEnd,
+} from '../browser/actions.js';
 import { defineState, expectText, openSheet, pressButton } from './defineState.js';
 
 const LIBRARY = { seed: 'library' };
@@ -27,6 +33,11 @@ export const EDITOR_STATES = {
         { seed: 'large' },
         openSheet('Sensor readings'),
         scrollGridToEnd,
+    ),
+    'editor-load-failed': defineState(
+        { seed: 'damaged' },
+        (page) => getScanCard(page, 'Supplier prices').click(),
+        expectText('Couldn’t open this scan'),
     ),
     'editor-no-selection': defineState(
         LIBRARY,

@@ -1,4 +1,4 @@
-import { getControl } from '../browser/actions.js';
+import { editCell, getControl } from '../browser/actions.js';
 import { defineState, expectText, openSheet, pressButton } from './defineState.js';
 
 const LIBRARY = { seed: 'library' };
@@ -15,6 +15,14 @@ export const EXPORT_STATES = {
         LIBRARY,
         ...exportPrices,
         pressButton('Store numbers as numbers', 'switch'),
+    ),
+    'export-xlsx-ambiguous': defineState(
+        LIBRARY,
+        openSheet('Stock count'),
+        (page) => editCell(page, 'C2', '1,240'),
+        pressButton('Export'),
+        pressButton('Store numbers as numbers', 'switch'),
+        expectText('Thousands'),
     ),
     'export-csv': defineState(LIBRARY, ...exportStock, chooseCsv),
     'export-csv-altered-values': defineState(LIBRARY, ...exportPrices, chooseCsv),

@@ -11,10 +11,16 @@ const openScanMenu = (page) => longPress(getScanCard(page, 'Supplier prices'));
 const openSettings = pressButton('Settings', 'tab');
 
 export const LIBRARY_STATES = {
+    'launch-failed': defineState({ disk: 'unreadable' }, expectText('Couldn’t open your scans')),
     'scans-empty': defineState({}, expectText('No scans yet')),
     'scans-list': defineState(LIBRARY, expectText('Bus timetable')),
     'scans-long-titles': defineState(LONG_TEXT, expectText('Supplier prices')),
     'scans-unreadable': defineState({ seed: 'damaged' }, expectText('can’t be opened')),
+    'scans-new-scan-failed': defineState(
+        { ...LIBRARY, share: 'stock-count', recogniser: 'failing' },
+        pressButton('Read table'),
+        pressButton('Keep for later'),
+    ),
     'scans-search': defineState(TYPING, searchFor('st')),
     'scans-no-results': defineState(TYPING, searchFor('invoice'), expectText('No scans found')),
     'scans-swipe': defineState(LIBRARY, swipeScan),

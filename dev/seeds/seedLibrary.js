@@ -4,7 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { keyValueStore } from '../../src/api/keyValueStore.js';
 import { system } from '../../src/api/system.js';
 import { analyseTable, countFlags } from '../../src/sheet/analyseTable.js';
-import { getSheetKey } from '../../src/storage/format.js';
+import { isCellsKey, isSheetKey } from '../../src/storage/format.js';
 import { createRecordStore } from '../../src/storage/recordStore.js';
 import { patchSheetRecord } from '../../src/storage/sheetRecord.js';
 import { createSheetRepository } from '../../src/storage/sheetRepository.js';
@@ -42,6 +42,13 @@ async function backdateSheet(sheetId, { ageInDays, isExported }) {
     );
 }
 
+async function corruptValue(sheetId, damagedValue) {
+    const isDamagedKey = damagedValue === 'record' ? isSheetKey : isCellsKey;
+    const keys = await keyValueStore.getAllKeys();
+    const key = keys.find((candidate) => isDamagedKey(candidate) && candidate.includes(sheetId));
+    await keyValueStore.setItem(key, 'not JSON');
+}
+
 /** Replaces the stored scans and settings with the scans of `SEEDS[seedName]`. */
 export async function seedLibrary(seedName, files) {
     if (!Object.hasOwn(SEEDS, seedName)) {
@@ -52,8 +59,8 @@ export async function seedLibrary(seedName, files) {
     for (const scan of SEEDS[seedName].createScans()) {
         const sheet = await storeScan(repository, scan);
         await backdateSheet(sheet.id, scan);
-        if (scan.isDamaged) {
-            await keyValueStore.setItem(getSheetKey(sheet.id), 'not JSON');
+        if (scan.damagedValue) {
+            await corruptValue(sheet.id, scan.damagedValue);
         }
     }
 }

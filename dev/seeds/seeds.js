@@ -51,19 +51,25 @@ function createLongTextLibrary() {
     }));
 }
 
+function createDamagedLibrary() {
+    const [supplierPrices, stockCount, ...otherScans] = createLibrary();
+    return [
+        { ...supplierPrices, damagedValue: 'cells' },
+        { ...stockCount, damagedValue: 'record' },
+        ...otherScans,
+    ];
+}
+
 /**
  * The values of the `seed` URL parameter. A scan is { title, ageInDays, sampleIds?, rows?,
- * isExported?, isDamaged? }: without `sampleIds` it has no photo, and without `rows` it has failed.
+ * isExported?, damagedValue? }: without `sampleIds` it has no photo, and without `rows` it has
+ * failed. `damagedValue` names the stored value to corrupt, 'record' or 'cells'.
  */
 export const SEEDS = {
     empty: { label: 'Empty', createScans: () => [] },
     library: { label: 'Five', createScans: createLibrary },
     'long-text': { label: 'Long text', createScans: createLongTextLibrary },
-    damaged: {
-        label: 'Damaged',
-        createScans: () =>
-            createLibrary().map((scan, index) => ({ ...scan, isDamaged: index === 1 })),
-    },
+    damaged: { label: 'Damaged', createScans: createDamagedLibrary },
     large: {
         label: '200 × 50',
         createScans: () => [

@@ -13,6 +13,17 @@ async function rejectWrite() {
     throw new Error('Simulated ENOSPC: no space left on device.');
 }
 
+async function rejectRead() {
+    throw new Error('Simulated EIO: input/output error.');
+}
+
+/** The `keyValueStore` service for each value of the `disk` switch. */
+const KEY_VALUE_STORES = {
+    free: keyValueStore,
+    full: { ...keyValueStore, setItem: rejectWrite },
+    unreadable: { ...keyValueStore, getAllKeys: rejectRead },
+};
+
 async function openSettings() {
     window.alert('On a phone, this opens the system settings of Gridlift.');
 }
@@ -25,7 +36,7 @@ export function createServices({ switches, files }) {
         camera: CAMERA_SERVICES[switches.camera],
         share: SHARE_SERVICES[switches.shareSheet],
         files: isDiskFull ? { ...files, saveImage: rejectWrite, writeExport: rejectWrite } : files,
-        keyValueStore: isDiskFull ? { ...keyValueStore, setItem: rejectWrite } : keyValueStore,
+        keyValueStore: KEY_VALUE_STORES[switches.disk],
         images: createBrowserImages(files),
         system: { ...system, openSettings },
         picker,

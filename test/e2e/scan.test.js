@@ -6,6 +6,7 @@ import {
     addSamplePage,
     dragBy,
     editCell,
+    getCell,
     getCentre,
     getControl,
     openScan,
@@ -14,6 +15,7 @@ import {
     waitForEditor,
     waitForText,
 } from '../../dev/browser/actions.js';
+import { getSample, SAMPLE_IMAGE_SIZE } from '../../dev/samples/samples.js';
 import { FRUIT_ORDER, STATEMENT_PAGES } from '../../dev/samples/sampleTables.js';
 import { exportCsvRows, exportXlsxRows } from './support/exportedFiles.js';
 import { setUpPreview } from './support/preview.js';
@@ -100,7 +102,7 @@ test('the photo of a scan survives a reload', async (testContext) => {
         .locator('img[src^="blob:"]')
         .last()
         .evaluate((image) => image.decode().then(() => image.naturalWidth));
-    assert.equal(photoWidth, 1350);
+    assert.equal(photoWidth, SAMPLE_IMAGE_SIZE.width);
 });
 
 test('dragging a crop corner moves that corner alone', async (testContext) => {
@@ -128,6 +130,7 @@ test('a column outside the crop corners is left out', async (testContext) => {
     await page.getByLabel('Top left corner').hover();
     const left = await getCentre(page.getByLabel('Top left corner'));
     const right = await getCentre(page.getByLabel('Top right corner'));
+    // The first column ends at 42% of the photo's width.
     const offset = { x: (right.x - left.x) * 0.42, y: 0 };
 
     await dragBy(page.getByLabel('Top left corner'), offset);
@@ -139,7 +142,31 @@ test('a column outside the crop corners is left out', async (testContext) => {
     assert.deepEqual(await exportCsvRows(page), expectedRows);
 });
 
-test('three statement pages export as one table with one header', async (testContext) => {
+test('a photo without text ends in "No text found" and saves no scan', async (testContext) => {
+    const page = await openApp(testContext);
+
+    await scanSample(page, 'blank-wall');
+    await waitForText(page, 'No text found');
+    await page.reload();
+
+    await waitForText(page, 'No scans yet');
+});
+
+test('a sample clicked in the desktop panel is read in the phone frame', async (testContext) => {
+    const page = await openApp(testContext, {
+        viewport: { width: 1280, height: 900 },
+        parameters: { frame: 'on' },
+    });
+    const phone = page.frameLocator('iframe');
+    await waitForText(phone, 'No scans yet');
+
+    await pressControl(page, 'Fruit order');
+    await pressControl(phone, 'Read table');
+
+    assert.equal(await getCell(phone, 'C5').textContent(), '19.90');
+});
+
+test('three statement pages export with one title and one header', async (testContext) => {
     const page = await openApp(testContext);
     await scanSample(page, 'statement-1');
     await waitForEditor(page);
@@ -150,6 +177,7 @@ test('three statement pages export as one table with one header', async (testCon
     await waitForText(page, '6 rows added');
 
     const [header] = STATEMENT_PAGES[0];
-    const expectedRows = [header, ...STATEMENT_PAGES.flatMap((rows) => rows.slice(1))];
+    const titleRow = [getSample('statement-1').heading, '', '', '', ''];
+    const expectedRows = [titleRow, header, ...STATEMENT_PAGES.flatMap((rows) => rows.slice(1))];
     assert.deepEqual(await exportCsvRows(page), expectedRows);
 });

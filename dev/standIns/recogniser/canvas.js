@@ -1,3 +1,5 @@
+const OPAQUE = 255;
+
 /** Returns the luminance of `canvas` as { width, height, pixels }. */
 export function readGreyImage(canvas) {
     const { width, height } = canvas;
@@ -37,4 +39,16 @@ export function drawLevelled(bitmap, scale, angle) {
         return { x: point.x / bitmap.width, y: point.y / bitmap.height };
     };
     return { canvas, toImagePoint };
+}
+
+/** Draws `greyImage` on a new canvas. */
+export function drawGreyImage({ width, height, pixels }) {
+    const imageData = new ImageData(width, height);
+    imageData.data.fill(OPAQUE);
+    for (let index = 0; index < pixels.length; index += 1) {
+        imageData.data.fill(pixels[index], index * 4, index * 4 + 3);
+    }
+    const canvas = new OffscreenCanvas(width, height);
+    canvas.getContext('2d', { willReadFrequently: true }).putImageData(imageData, 0, 0);
+    return canvas;
 }

@@ -1,10 +1,11 @@
-import { drawLevelled, readGreyImage } from './canvas.js';
+import { drawGreyImage, drawLevelled, readGreyImage } from './canvas.js';
 import { computeInkMask, eraseRulingLines, findGlyphs } from './findGlyphs.js';
 import { groupPhrases } from './groupPhrases.js';
 import { measureText } from './measureText.js';
 
 const DARK_TEXT = 1;
 const LIGHT_TEXT = -1;
+const WHITE = 255;
 const MEASURING_LONG_EDGE = 1800;
 const MEASURING_RADIUS = 30;
 const INK_QUANTILE = 0.05;
@@ -52,16 +53,25 @@ function measureContrast({ width, height, pixels }, phrase) {
     return getQuantile(borderValues, BORDER_QUANTILE) - getQuantile(innerValues, INK_QUANTILE);
 }
 
+/** Returns the phrases of one `polarity`, each with a `canvas` of dark text without rules. */
+function findPhrasesOfPolarity(greyImage, polarity, letterHeight) {
+    const mask = computeInkMask(greyImage, polarity, Math.round(letterHeight * THRESHOLD_RADIUS));
+    const textMask = eraseRulingLines(mask, letterHeight * MIN_RULE_LENGTH);
+    const pixels = greyImage.pixels.map((value, index) => {
+        const isRulingLine = mask.pixels[index] !== textMask.pixels[index];
+        const darkTextValue = polarity === DARK_TEXT ? value : WHITE - value;
+        return isRulingLine ? WHITE : darkTextValue;
+    });
+    const canvas = drawGreyImage({ ...greyImage, pixels });
+    const phrases = groupPhrases(findGlyphs(textMask), letterHeight);
+    return phrases.map((phrase) => ({ ...phrase, polarity, canvas }));
+}
+
 /** Returns the boxes of the dark and light phrases on `canvas`, whose text must be level. */
 export function findPhrases(canvas, letterHeight) {
     const greyImage = readGreyImage(canvas);
-    const radius = Math.round(letterHeight * THRESHOLD_RADIUS);
     const phrases = [DARK_TEXT, LIGHT_TEXT]
-        .flatMap((polarity) => {
-            const mask = computeInkMask(greyImage, polarity, radius);
-            const glyphs = findGlyphs(eraseRulingLines(mask, letterHeight * MIN_RULE_LENGTH));
-            return groupPhrases(glyphs, letterHeight).map((phrase) => ({ ...phrase, polarity }));
-        })
+        .flatMap((polarity) => findPhrasesOfPolarity(greyImage, polarity, letterHeight))
         .map((phrase) => ({ ...phrase, contrast: measureContrast(greyImage, phrase) }))
         .filter(({ contrast }) => contrast >= MIN_CONTRAST);
 

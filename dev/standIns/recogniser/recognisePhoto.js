@@ -11,9 +11,8 @@ const LINE_PADDING_FRACTION = 0.15;
 
 let workerPromise;
 
-function summariseWords(words) {
+function summariseWords({ words, confidence }) {
     const text = words.map((word) => word.text).join(' ');
-    const confidence = words.reduce((sum, word) => sum + word.confidence, 0) / words.length;
     const characterCount = text.replace(/[^\p{L}\p{N}]/gu, '').length;
     return { words, text, confidence, characterCount };
 }
@@ -32,13 +31,13 @@ function isCoveredBy(box, other) {
 }
 
 /** Reads the largest phrases first and skips those inside them, such as the holes of letters. */
-async function readPhrases(canvas, phrases) {
+async function readPhrases(phrases) {
     workerPromise ??= startWorker();
     const worker = await workerPromise;
     const results = [];
     for (const phrase of phrases.toSorted((a, b) => b.width * b.height - a.width * a.height)) {
         if (!results.some((result) => isCoveredBy(phrase, result))) {
-            const summary = summariseWords(await readPhrase(worker, canvas, phrase));
+            const summary = summariseWords(await readPhrase(worker, phrase));
             if (isPlausibleText(summary)) {
                 results.push({ ...phrase, ...summary });
             }
@@ -95,6 +94,6 @@ export async function recognisePhoto(imageUri) {
         MAX_WORKING_LONG_EDGE / Math.max(bitmap.width, bitmap.height),
     );
     const { canvas, toImagePoint } = drawLevelled(bitmap, scale, angle);
-    const phrases = await readPhrases(canvas, findPhrases(canvas, letterHeight * scale));
+    const phrases = await readPhrases(findPhrases(canvas, letterHeight * scale));
     return phrases.map((phrase) => createLine(phrase, toImagePoint));
 }
