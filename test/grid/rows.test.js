@@ -13,6 +13,10 @@ function rotateUpwards({ text, confidence, bbox: { x, y, w, h } }) {
     return { text, confidence, corners, bbox: { x, y: bottom - w, w: h, h: w } };
 }
 
+function lowerByHalfLine({ text, confidence, bbox }) {
+    return { text, confidence, bbox: { ...bbox, y: bbox.y + 0.625 * bbox.h } };
+}
+
 describe('row detection', () => {
     test('joins the lines of a wrapped header', () => {
         const page = `
@@ -98,6 +102,25 @@ describe('row detection', () => {
             '12 Mar 2026|Card payment Bakery|4.50',
             '13 Mar 2026|Transfer Savings|80.00',
             '14 Mar 2026|Direct debit Water|21.75',
+        ]);
+    });
+
+    test('joins lines whose other cells are centred beside them', () => {
+        const input = recognisePage(`
+            1     Shelf bracket     13.20
+
+            2     Cup hook           8.00
+                  White, 25 mm
+
+            3     Door chain         3.75
+
+            4     Hinge              9.60`);
+        const lines = input.lines.map((line) =>
+            ['2', '8.00'].includes(line.text) ? lowerByHalfLine(line) : line,
+        );
+        expect(formatRows(buildGrid({ ...input, lines })).slice(0, 2)).toEqual([
+            '1|Shelf bracket|13.20',
+            '2|Cup hook White, 25 mm|8.00',
         ]);
     });
 

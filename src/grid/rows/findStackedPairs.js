@@ -2,9 +2,10 @@ import { findInterval } from '../findSeparators.js';
 
 /**
  * Two fragments, one directly above the other, that may be lines of one cell. `isBranching` means
- * that one of them spans the other and its neighbour, as a group heading does.
- * @typedef {{upper: Fragment, lower: Fragment, pitch: number, isRuled: boolean,
- *     isBranching: boolean}} StackedPair
+ * that one of them spans the other and its neighbour, as a group heading does. `adjacentPitch`
+ * is the smaller pitch of the pairs directly above and below.
+ * @typedef {{upper: Fragment, lower: Fragment, pitch: number, adjacentPitch: number,
+ *     isRuled: boolean, isBranching: boolean}} StackedPair
  */
 
 /** Returns a function that tests whether a ruling line passes between two fragments. */
@@ -31,11 +32,21 @@ function findFragmentsAbove(fragment, lastFragmentByCol) {
     return nearest;
 }
 
+function measureAdjacentPitches(pairs) {
+    const pairByLower = new Map(pairs.map((pair) => [pair.lower, pair]));
+    for (const pair of pairs) {
+        const above = pairByLower.get(pair.upper);
+        if (!above) continue;
+        above.adjacentPitch = Math.min(above.adjacentPitch, pair.pitch);
+        pair.adjacentPitch = Math.min(pair.adjacentPitch, above.pitch);
+    }
+}
+
 /** Returns, for each text row, the StackedPairs whose lower fragment is in it. */
 export function findStackedPairs(textRows, rulings) {
     const hasRulingBetween = createRulingTest(rulings);
     const lastFragmentByCol = [];
-    return textRows.map(({ fragments }) => {
+    const pairsByTextRow = textRows.map(({ fragments }) => {
         const uppersByIndex = fragments.map((lower) =>
             findFragmentsAbove(lower, lastFragmentByCol),
         );
@@ -48,6 +59,7 @@ export function findStackedPairs(textRows, rulings) {
                 upper,
                 lower,
                 pitch: lower.y - upper.y,
+                adjacentPitch: Infinity,
                 isRuled: hasRulingBetween(upper, lower),
                 isBranching: Boolean(
                     otherUpper ||
@@ -58,6 +70,8 @@ export function findStackedPairs(textRows, rulings) {
         });
         return pairs;
     });
+    measureAdjacentPitches(pairsByTextRow.flat());
+    return pairsByTextRow;
 }
 
 export function isValuePair({ upper, lower }) {

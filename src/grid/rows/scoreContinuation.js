@@ -5,6 +5,8 @@ import { startsInLowerCase } from '../text/textPatterns.js';
 /** Pitches, as shares of the row pitch, that are clearly smaller and larger than it. */
 const TIGHT_PITCH = 0.85;
 const LOOSE_PITCH = 1.15;
+/** The lines of a cell are evenly spaced: this multiple of an adjacent pitch starts a new one. */
+const PARAGRAPH_PITCH = 1.25;
 /** In text heights. */
 const SPACE_WIDTH = 0.5;
 const MIN_INDENT = 0.4;
@@ -18,6 +20,10 @@ const getWidth = ({ left, right }) => right - left;
 
 export function isTight({ pitch, lowerRow }) {
     return pitch < TIGHT_PITCH * lowerRow.rowPitch;
+}
+
+function isLoose({ pitch, adjacentPitch, lowerRow }) {
+    return pitch > LOOSE_PITCH * lowerRow.rowPitch || pitch > PARAGRAPH_PITCH * adjacentPitch;
 }
 
 /** Tests whether the first word of `lower` would have fitted at the end of `upper`. */
@@ -51,7 +57,7 @@ function isSparse({ lowerRow, colCount }) {
 const EVIDENCE = [
     // Spacing and alignment.
     { weight: 2, test: isTight },
-    { weight: -2, test: ({ pitch, lowerRow }) => pitch > LOOSE_PITCH * lowerRow.rowPitch },
+    { weight: -2, test: isLoose },
     { weight: -1, test: hasRoomForNextWord },
     { weight: -1.5, test: isOutdented },
     // Wording.
