@@ -3,7 +3,7 @@ import { getSum } from '../statistics.js';
 import { startsInLowerCase } from '../text/textPatterns.js';
 
 /** Pitches, as shares of the row pitch, that are clearly smaller and larger than it. */
-const TIGHT_PITCH = 0.85;
+const TIGHT_PITCH = 0.8;
 const LOOSE_PITCH = 1.15;
 /** The lines of a cell are evenly spaced: this multiple of an adjacent pitch starts a new one. */
 const PARAGRAPH_PITCH = 1.25;
@@ -56,7 +56,7 @@ function isSparse({ lowerRow, colCount }) {
 /** Signs that `lower` continues the cell of `upper` (weight > 0) or starts a cell (weight < 0). */
 const EVIDENCE = [
     // Spacing and alignment.
-    { weight: 2, test: isTight },
+    { weight: 2.5, test: isTight },
     { weight: -2, test: isLoose },
     { weight: -1, test: hasRoomForNextWord },
     { weight: -1.5, test: isOutdented },
