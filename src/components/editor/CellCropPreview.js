@@ -50,6 +50,8 @@ export default function CellCropPreview({ imageUri, box, height, isFlagged }) {
                     <Image
                         testID="cell-crop-image"
                         source={{ uri: imageUri }}
+                        // Android otherwise reduces the photo to at most 2,048 pixels.
+                        resizeMethod="none"
                         fadeDuration={0}
                         accessibilityIgnoresInvertColors
                         style={[styles.image, imageSize, { transform: crop.transform }]}

@@ -54,6 +54,9 @@ export default function CellForm({
                         placeholder={placeholder}
                         maxLength={MAX_CELL_LENGTH}
                         multiline={isMultiline}
+                        // On mount, Android runs focus() before the view is attached, and shows no
+                        // keyboard for it.
+                        autoFocus
                         autoCapitalize="none"
                         autoComplete="off"
                         autoCorrect={false}

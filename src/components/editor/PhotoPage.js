@@ -11,7 +11,7 @@ const MAX_ZOOM = 8;
 const MARK_MARGIN = 2;
 const SELECTION_MARGIN = 4;
 
-/** The photo is decoded at this multiple of its displayed size, so that it stays sharp zoomed. */
+/** iOS decodes a photo at its layout size, so this multiple keeps it sharp when zoomed. */
 const RESOLUTION_FACTOR = 3;
 
 /** One path for all boxes, since a page can hold thousands of flags. */
@@ -49,6 +49,8 @@ export default function PhotoPage({ imageUri, label, flaggedBoxes, selectedBox }
                         <Image
                             testID="photo-image"
                             source={{ uri: imageUri }}
+                            // Android otherwise reduces the photo to at most 2,048 pixels.
+                            resizeMethod="none"
                             accessibilityIgnoresInvertColors
                             style={[styles.image, getImageStyle(size)]}
                         />
