@@ -1,4 +1,3 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -39,9 +38,7 @@ export default function App({ services }) {
                         <LibraryContext value={launch.sheetRepository}>
                             <KeyboardProvider>
                                 <ErrorBoundary>
-                                    <ActionSheetProvider>
-                                        <Navigator />
-                                    </ActionSheetProvider>
+                                    <Navigator />
                                 </ErrorBoundary>
                             </KeyboardProvider>
                         </LibraryContext>

@@ -1,7 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-    SlideInDown,
     SlideOutDown,
     useAnimatedStyle,
     useSharedValue,
@@ -36,22 +36,25 @@ export default function BottomSheet({
 }) {
     const styles = useThemedStyles(createStyles);
     const insets = useSafeAreaInsets();
-    const dragOffset = useSharedValue(0);
-    const dragPosition = useAnimatedStyle(() => ({
-        transform: [{ translateY: dragOffset.get() }],
+    // An `entering` animation would discard the layout change of a keyboard that opens during it.
+    const slideOffset = useSharedValue(useWindowDimensions().height);
+    useEffect(() => {
+        slideOffset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+    }, [slideOffset]);
+    const slidePosition = useAnimatedStyle(() => ({
+        transform: [{ translateY: slideOffset.get() }],
     }));
     const dragGesture = Gesture.Pan()
         .activeOffsetY(spacing.sm)
-        .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+        .onUpdate((event) => slideOffset.set(Math.max(0, event.translationY)))
         .onEnd((event) => {
             if (event.translationY > CLOSE_DRAG_DISTANCE) scheduleOnRN(onClose);
-            dragOffset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+            slideOffset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
         });
 
     return (
         <Overlay isModal={isModal} onClose={onClose} style={styles.overlay}>
             <Animated.View
-                entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
                 exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
                 onLayout={onLayout}
                 style={styles.frame}
@@ -60,7 +63,7 @@ export default function BottomSheet({
                     style={[
                         styles.sheet,
                         { paddingBottom: insets.bottom + spacing.md },
-                        dragPosition,
+                        slidePosition,
                     ]}
                 >
                     <GestureDetector gesture={dragGesture}>

@@ -1,3 +1,4 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
     DefaultTheme,
@@ -26,10 +27,19 @@ const Tab = createBottomTabNavigator();
 /** The back swipe would compete with the crop handles and bypass Cancel. */
 const NO_BACK_GESTURE = { gestureEnabled: false };
 
+/**
+ * On Android the provider reparents its children whenever a menu opens, which would rebuild any
+ * native screens beneath it. So each route has its own, and the tabs stay plain views.
+ */
+function renderScreenLayout({ children }) {
+    return <ActionSheetProvider>{children}</ActionSheetProvider>;
+}
+
 function Tabs() {
     return (
         <Tab.Navigator
             tabBar={(props) => <TabBar {...props} />}
+            detachInactiveScreens={false}
             screenOptions={{ headerShown: false }}
         >
             <Tab.Screen name="Scans" component={Scans} />
@@ -56,7 +66,10 @@ export default function Navigator() {
                     theme={theme}
                     onReady={() => setIsReady(true)}
                 >
-                    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+                    <Stack.Navigator
+                        screenLayout={renderScreenLayout}
+                        screenOptions={{ headerShown: false, animation }}
+                    >
                         <Stack.Screen name="Tabs" component={Tabs} />
                         <Stack.Screen name="Camera" component={Camera} />
                         <Stack.Screen name="Editor" component={Editor} />
