@@ -4,6 +4,8 @@
     align-items: center;
     justify-content: center;
     gap: clamp(24px, 5vw, 72px);
+    /* The scaled iframe still overflows by its unscaled size. */
+    overflow: clip;
     background: radial-gradient(
         circle at 35% 40%,
         light-dark(#eefaf7, #1c2b2c),

@@ -6,7 +6,7 @@ export default function PhotoPicker({ onPick, onBrowse }) {
         <div className="photo-picker" role="dialog" aria-label="Sample photos">
             <header>
                 <button onClick={() => onPick(null)}>Cancel</button>
-                <h2>Sample photos</h2>
+                <h2>Samples</h2>
                 <button onClick={onBrowse}>Browse…</button>
             </header>
             <div className="photo-picker-grid">

@@ -19,10 +19,12 @@ function renderTurbulence(className, baseFrequency) {
     </svg>`;
 }
 
-function renderPaper({ heading, rows, design, pose }) {
+function renderPaper({ heading, rows, design, pose, fadedPointText }) {
     const isNumeric = (col) => rows.slice(1).every((row) => NUMBER_PATTERN.test(row[col]));
+    const renderText = (text) =>
+        text === fadedPointText ? text.replace('.', '<small class="faded">.</small>') : text;
     const renderCell = (text, col) =>
-        `<td class="${isNumeric(col) ? 'numeric' : ''}"><span>${text}</span></td>`;
+        `<td class="${isNumeric(col) ? 'numeric' : ''}"><span>${renderText(text)}</span></td>`;
     const transform = `rotateX(${pose.pitch}deg) rotate(${pose.roll}deg) scale(${pose.scale})`;
     return `<div class="paper ${design}" style="transform: ${transform}">
         ${heading ? `<h1>${heading}</h1>` : ''}

@@ -16,7 +16,8 @@ const STATEMENT_POSES = [
 
 /**
  * The sample photos. `design` and `surface` name CSS classes of samplePhoto.css; `pose` is the
- * paper's pitch and roll in degrees and its scale.
+ * paper's pitch and roll in degrees and its scale. The cell that holds `fadedPointText` is printed
+ * with a faint decimal point, so that the scan has something to review.
  */
 export const SAMPLES = [
     {
@@ -24,6 +25,7 @@ export const SAMPLES = [
         label: 'Supplier prices',
         heading: 'Supplier prices, January',
         rows: SUPPLIER_PRICES,
+        fadedPointText: '1.20',
         design: 'ledger',
         surface: 'walnut',
         pose: { pitch: 9, roll: -2.2, scale: 1 },
