@@ -176,6 +176,8 @@ function checkAndroidBuildSettings() {
 function checkIosProject() {
     const iosDirectory = path.join(projectDirectory, 'ios');
     const appPlist = readText(iosDirectory, 'Gridlift/Info.plist');
+    // An app built with the iOS 27 SDK crashes at launch without it.
+    reportCheck('ios: the scene life cycle is on', appPlist.includes('UIApplicationSceneManifest'));
     const usageKeys = appPlist.match(/NS\w+UsageDescription/g) ?? [];
     reportListCheck('ios: usage descriptions', usageKeys, IOS_USAGE_KEYS);
     reportCheck(
