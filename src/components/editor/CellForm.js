@@ -1,14 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CELL_LENGTH } from '../../sheet/limits.js';
-import {
-    ANIMATION_DURATION_MS,
-    BUTTON_HEIGHT,
-    fonts,
-    radius,
-    spacing,
-    useThemedStyles,
-} from '../../styles/theme.js';
+import { BUTTON_HEIGHT, fonts, radius, spacing, useThemedStyles } from '../../styles/theme.js';
 import Button from '../Button.js';
 import IconButton from '../IconButton.js';
 import TextField from '../TextField.js';
@@ -33,11 +26,7 @@ export default function CellForm({
     const styles = useThemedStyles(createStyles);
     const inputRef = useRef(null);
     useEffect(() => {
-        const focusField = () => inputRef.current.focus();
-        focusField();
-        // A field can refuse the focus while its sheet is still sliding in.
-        const timer = setTimeout(focusField, ANIMATION_DURATION_MS);
-        return () => clearTimeout(timer);
+        inputRef.current.focus();
     }, [address, isMultiline]);
 
     const clearText = () => onChangeText('');
