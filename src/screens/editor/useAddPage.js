@@ -29,8 +29,7 @@ export function useAddPage(sheetId, showNotices) {
     }
 
     /** Resolves with 'remove' or 'keep'; any other result cancels the page. */
-    async function askAboutRepeats(page) {
-        const { repeatedRowCount } = joinToSheet(page, [], false);
+    async function askAboutRepeats({ repeatedRowCount }) {
         return repeatedRowCount === 0 ? 'keep' : showDialog(buildRepeatsDialog(repeatedRowCount));
     }
 
@@ -58,10 +57,11 @@ export function useAddPage(sheetId, showNotices) {
     }
 
     async function handlePageRead(page) {
-        const repeatsChoice = await askAboutRepeats(page);
+        const joinWithRepeats = joinToSheet(page, [], false);
+        const repeatsChoice = await askAboutRepeats(joinWithRepeats);
         if (repeatsChoice !== 'remove' && repeatsChoice !== 'keep') return;
         const removeRepeats = repeatsChoice === 'remove';
-        const join = joinToSheet(page, [], removeRepeats);
+        const join = removeRepeats ? joinToSheet(page, [], true) : joinWithRepeats;
         const isOverflowing = join.overflowRowCount > 0 || join.overflowColCount > 0;
         if (!isOverflowing && join.addedRowCount === 0) {
             showToast('That page has no new rows');
