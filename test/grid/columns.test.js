@@ -90,6 +90,37 @@ Nuts                 85            0.05`;
         ]);
     });
 
+    test('separates debit and credit whose headings arrived as one line', () => {
+        const page = `
+            Details    Withdrawals Deposits
+            Bakery            4.50
+            Salary                   900.00
+            Rent            600.00`;
+        expect(readPage(page).slice(0, 3)).toEqual([
+            'Details|Withdrawals|Deposits',
+            'Bakery|4.50|',
+            'Salary||900.00',
+        ]);
+    });
+
+    test('separates the times of a timetable that arrived as one line', () => {
+        const page = `
+            Station     0605 0705 0805
+            Hospital    0617 0717 0817`;
+        expect(readPage(page)).toEqual(['Station|0605|0705|0805', 'Hospital|0617|0717|0817']);
+    });
+
+    test('keeps a column for each heading of one narrow digit', () => {
+        const input = recognisePage('Pupil     1     2     3\nAmal', {
+            hasCorners: false,
+            hasWords: false,
+        });
+        const lines = input.lines.map((line) =>
+            line.text.length === 1 ? { ...line, bbox: { ...line.bbox, w: line.bbox.w / 2 } } : line,
+        );
+        expect(formatRows(buildGrid({ ...input, lines }))[0]).toBe('Pupil|1|2|3');
+    });
+
     test('keeps a date and its time in one column', () => {
         const page = `
             02/03/2026 09:15     Bakery

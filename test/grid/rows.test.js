@@ -31,6 +31,15 @@ describe('row detection', () => {
         ]);
     });
 
+    test('joins a unit in brackets to its heading', () => {
+        const page = `
+            Industry       Payroll
+                          ($1,000)
+            Mining         174,175
+            Farming        309,461`;
+        expect(readPage(page)[0]).toBe('Industry|Payroll ($1,000)');
+    });
+
     test('keeps rotated headings of different lengths in one row', () => {
         const input = recognisePage(`
             Name                 Q     Attendance

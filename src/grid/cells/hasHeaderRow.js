@@ -1,11 +1,10 @@
 import { getShare } from '../statistics.js';
-import { isValue } from '../text/textPatterns.js';
+import { isValue, isYear } from '../text/textPatterns.js';
 
-const YEAR = /^(?:19|20)\d\d$/;
 const MIN_LABEL_SHARE = 0.75;
-const MIN_FILLED_SHARE = 0.5;
+const MIN_HEADING_COUNT = 2;
 
-const isLabel = (text) => !isValue(text) || YEAR.test(text);
+const isLabel = (text) => !isValue(text) || isYear(text);
 
 /** Tests whether the first row names the columns: most of its cells hold labels, not values. */
 export function hasHeaderRow(cells) {
@@ -14,7 +13,7 @@ export function hasHeaderRow(cells) {
     // The first column holds labels in data rows too, and a title fills only one cell.
     const headings = texts.slice(1).filter(Boolean);
     return (
-        headings.length >= MIN_FILLED_SHARE * (texts.length - 1) &&
+        headings.length >= Math.min(MIN_HEADING_COUNT, texts.length - 1) &&
         getShare(headings, isLabel) >= MIN_LABEL_SHARE
     );
 }

@@ -14,6 +14,9 @@ import { isValue, startsInLowerCase } from '../text/textPatterns.js';
 const MAX_ALIGNMENT_ERROR = 0.7;
 const MAX_LONE_ALIGNMENT_ERROR = 0.3;
 const MAX_OVERFLOW = 0.3;
+/** A gap with a higher score is visibly wider than a space. */
+const MAX_SPACE_SCORE = -0.4;
+const UNCLOSED_BRACKET = /\([^)]*$/;
 /** A phrase covers a column when it overlaps this share of its text, or one text height. */
 const MIN_COVERED_SHARE = 1 / 3;
 
@@ -32,23 +35,29 @@ function fitsColumn({ words, col }, columns, maxAlignmentError) {
     return alignmentError < maxAlignmentError && !overflowsLeft && !overflowsRight;
 }
 
+/** Tests whether `piece` reads on from the piece before it. */
+function continuesText(piece, previousPiece, column, isAlone) {
+    if (UNCLOSED_BRACKET.test(joinWords(previousPiece.words))) return true;
+    if (piece.gapScore > MAX_SPACE_SCORE) return false;
+    // A column of prose has lines that start in lower case; a title or a heading has only one.
+    return startsInLowerCase(piece.words[0].text) && (isAlone || column.holdsValues);
+}
+
 /** Returns the words of `phrase` by cell: one group if it spans columns, several if it joins cells. */
-function splitPhrase({ words }, columns, separators, maxAlignmentError) {
+function splitPhrase({ words, gapScores }, columns, separators, isAlone) {
     if (words.length === 1 || words[0].isRotated) return [words];
     const pieces = [];
-    for (const word of words) {
+    words.forEach((word, index) => {
         const col = findInterval(separators, getCentre(word));
-        if (pieces[pieces.length - 1]?.col !== col) pieces.push({ col, words: [] });
+        if (pieces[pieces.length - 1]?.col !== col)
+            pieces.push({ col, words: [], gapScore: gapScores[index] });
         pieces[pieces.length - 1].words.push(word);
-    }
+    });
     if (pieces.length === 1) return [words];
-    const isSentence =
-        !words.some((word) => isValue(word.text)) &&
-        !startsInLowerCase(words[0].text) &&
-        pieces.some((piece) => startsInLowerCase(piece.words[0].text));
-    const isSplit =
-        !isSentence && pieces.every((piece) => fitsColumn(piece, columns, maxAlignmentError));
-    return isSplit ? pieces.map((piece) => piece.words) : [words];
+    const isOwnCell = (piece, index) =>
+        fitsColumn(piece, columns, isAlone ? MAX_LONE_ALIGNMENT_ERROR : MAX_ALIGNMENT_ERROR) &&
+        (index === 0 || !continuesText(piece, pieces[index - 1], columns[piece.col], isAlone));
+    return pieces.every(isOwnCell) ? pieces.map((piece) => piece.words) : [words];
 }
 
 /** Returns the first and last column that `extent` covers; at least the one at its centre. */
@@ -95,10 +104,8 @@ function createFragment({ words, col, lastCol }, textRowIndex) {
 export function assignColumns(phraseRows, columns) {
     const separators = columns.slice(1).map((column) => column.start);
     return phraseRows.map(({ y, phrases }, textRowIndex) => {
-        const maxAlignmentError =
-            phrases.length > 1 ? MAX_ALIGNMENT_ERROR : MAX_LONE_ALIGNMENT_ERROR;
         const wordGroups = phrases.flatMap((phrase) =>
-            splitPhrase(phrase, columns, separators, maxAlignmentError),
+            splitPhrase(phrase, columns, separators, phrases.length === 1),
         );
         const spans = placeWordGroups(wordGroups, columns, separators);
         return { y, fragments: spans.map((span) => createFragment(span, textRowIndex)) };

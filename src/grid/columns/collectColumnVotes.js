@@ -2,10 +2,14 @@ import { createVote } from '../findSeparators.js';
 
 /** Boxes are padded, so a separator may pass this far inside one, in text heights. */
 export const BOX_PADDING = 0.15;
+const MIN_INK_WIDTH = 0.25;
 /** What a separator costs at the narrowest space of a phrase, relative to one through a word. */
 const SPACE_COST = 0.1;
 const MAX_PROSE_WEIGHT = 0.25;
+/** In a row with enough vertical ruling lines, they take this share of the weight of its gaps. */
 const RULING_WEIGHT = 0.5;
+const MIN_RULING_COUNT = 3;
+/** In text heights. */
 const RULING_MARGIN = 0.2;
 const RULING_SCOPE = 0.6;
 
@@ -27,14 +31,25 @@ function getRowWeights(phraseRows) {
     return weights;
 }
 
+/** Returns the extent of the ink in a padded box; a narrow glyph keeps a minimal one. */
+function getInkExtent({ left, right }) {
+    const centre = (left + right) / 2;
+    const halfWidth = Math.max(MIN_INK_WIDTH, right - left - 2 * BOX_PADDING) / 2;
+    return { start: centre - halfWidth, end: centre + halfWidth };
+}
+
+function createGapVote(before, after, weight, scope) {
+    return createVote(getInkExtent(before).end, getInkExtent(after).start, weight, scope);
+}
+
 /** Votes against a separator through `phrase`, less strongly at its spaces. */
-function addPhraseVotes(votes, { words, gapScores, left, right }, rowWeight) {
-    const scope = { start: left + BOX_PADDING, end: right - BOX_PADDING };
-    votes.push(createVote(scope.start, scope.end, -rowWeight));
+function addPhraseVotes(votes, phrase, rowWeight) {
+    const { words, gapScores } = phrase;
+    const extent = getInkExtent(phrase);
+    votes.push(createVote(extent.start, extent.end, -rowWeight));
     for (let index = 1; index < words.length; index++) {
-        const start = words[index - 1].right - BOX_PADDING;
-        const end = words[index].left + BOX_PADDING;
-        votes.push(createVote(start, end, rowWeight * (1 + SPACE_COST * gapScores[index]), scope));
+        const weight = rowWeight * (1 + SPACE_COST * gapScores[index]);
+        votes.push(createGapVote(words[index - 1], words[index], weight, extent));
     }
 }
 
@@ -43,17 +58,12 @@ export function collectColumnVotes(phraseRows) {
     const rowWeights = getRowWeights(phraseRows);
     const votes = [];
     phraseRows.forEach(({ phrases, rulingPositions }, rowIndex) => {
+        const isRuled = rulingPositions.length >= MIN_RULING_COUNT;
+        const gapWeight = rowWeights[rowIndex] * (isRuled ? 1 - RULING_WEIGHT : 1);
         phrases.forEach((phrase, index) => {
             addPhraseVotes(votes, phrase, rowWeights[rowIndex]);
             if (index === 0) return;
-            const start = phrases[index - 1].right - BOX_PADDING;
-            votes.push(
-                createVote(
-                    start,
-                    phrase.left + BOX_PADDING,
-                    rowWeights[rowIndex] * phrase.gapScores[0],
-                ),
-            );
+            votes.push(createGapVote(phrases[index - 1], phrase, gapWeight * phrase.gapScores[0]));
         });
         for (const x of rulingPositions) {
             const scope = { start: x - RULING_SCOPE, end: x + RULING_SCOPE };

@@ -1,19 +1,20 @@
 import { findInterval, findSeparators } from '../findSeparators.js';
 import { getMax, getMedian, getMin, getShare } from '../statistics.js';
-import { isQuantity, isValue } from '../text/textPatterns.js';
+import { joinWords } from '../text/joinWords.js';
+import { isQuantity, isValue, startsInLowerCase } from '../text/textPatterns.js';
 import { BOX_PADDING, collectColumnVotes } from './collectColumnVotes.js';
 
 /**
  * `start` and `end` are the separators, infinite at the table's sides; `left` and `right` bound
  * the text; `typical` has the medians of its edges.
  * @typedef {{start: number, end: number, left: number, right: number,
- *     typical: {left: number, right: number}, holdsValues: boolean}} Column
+ *     typical: {left: number, right: number}, isLowerCase: boolean, holdsValues: boolean}} Column
  */
 
 const MIN_SEPARATOR_SCORE = 0.4;
 /** A row with this many phrases belongs to the table even if most rows have more. */
 const TABLE_PHRASE_COUNT = 4;
-const MIN_VALUE_SHARE = 0.5;
+const MIN_TYPICAL_SHARE = 0.5;
 /** In text heights. */
 const MIN_SPARSE_COLUMN_GAP = 0.8;
 
@@ -47,25 +48,23 @@ function groupByInterval(phrases, separators) {
     return groups;
 }
 
-function areAlternatingAmounts(first, second) {
-    const holdsAmounts = (phrases) =>
-        getShare(phrases, ({ words }) => isQuantity(words[0].text)) > MIN_VALUE_SHARE;
-    const overlapsVertically =
-        getMin(first, getY) < getMax(second, getY) && getMin(second, getY) < getMax(first, getY);
-    return overlapsVertically && holdsAmounts(first) && holdsAmounts(second);
+function areInterleaved(first, second) {
+    return getMin(first, getY) < getMax(second, getY) && getMin(second, getY) < getMax(first, getY);
 }
 
 /**
- * Returns the separators between columns, such as debit and credit without their headings, that no
- * row fills together, so that no gap votes for them.
+ * Returns the separators between columns, such as debit and credit, whose amounts no row has
+ * together, so that without separate headings no gap votes for them.
  */
 function findSparseSeparators(phrases) {
-    const sorted = [...phrases].sort((first, second) => first.left - second.left);
+    const sorted = phrases
+        .filter(({ words }) => isQuantity(joinWords(words)))
+        .sort((first, second) => first.left - second.left);
     const separators = [];
     let right = sorted[0]?.right;
     sorted.forEach((phrase, index) => {
         const isApart = phrase.left - right >= MIN_SPARSE_COLUMN_GAP;
-        if (isApart && areAlternatingAmounts(sorted.slice(0, index), sorted.slice(index))) {
+        if (isApart && areInterleaved(sorted.slice(0, index), sorted.slice(index))) {
             separators.push((right + phrase.left) / 2);
         }
         right = Math.max(right, phrase.right);
@@ -80,7 +79,9 @@ function createColumn(phrases, start, end) {
         left: getMin(phrases, getLeft),
         right: getMax(phrases, getRight),
         typical: { left: getMedian(phrases.map(getLeft)), right: getMedian(phrases.map(getRight)) },
-        holdsValues: getShare(phrases, ({ words }) => isValue(words[0].text)) >= MIN_VALUE_SHARE,
+        isLowerCase:
+            getShare(phrases, ({ words }) => startsInLowerCase(words[0].text)) >= MIN_TYPICAL_SHARE,
+        holdsValues: getShare(phrases, ({ words }) => isValue(words[0].text)) >= MIN_TYPICAL_SHARE,
     };
 }
 

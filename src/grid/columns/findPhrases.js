@@ -22,6 +22,7 @@ const MIN_SPACE_SAMPLE_COUNT = 3;
 const BULLET = /^[•·.●▪■◦]$/;
 const CURRENCY_SYMBOL = /^[$€£¥₹]$/;
 const DATE = /^\d+[./-]\d+[./-]\d+$/;
+const TIME_OR_YEAR = /^(?:(?:[01]\d|2[0-3])[0-5]\d|19\d\d)$/;
 const ADJACENT_NUMBERS = /[\d%)a-z] [-+$€£]?\d/;
 const SINGLE_VALUES = [
     /^[+(]?[\d-]+\)? [\d-]+$/, // Telephone and account numbers: "7946 0018".
@@ -76,6 +77,7 @@ function isPrefix(words, index, { digitWidth }) {
 /** Tests for two complete numbers, or a date and a word, as opposed to the parts of one value. */
 function areSeparateValues(first, second) {
     if (DATE.test(first) && hasLetter(second[0])) return true;
+    if (TIME_OR_YEAR.test(first) && TIME_OR_YEAR.test(second)) return true;
     const text = `${first} ${second}`;
     return (
         ADJACENT_NUMBERS.test(text) &&

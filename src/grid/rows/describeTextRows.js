@@ -1,4 +1,4 @@
-import { getMedian, getQuantile, getShare } from '../statistics.js';
+import { getMedian, getMin, getQuantile, getShare } from '../statistics.js';
 import { isYear } from '../text/textPatterns.js';
 import { findBands } from './findBands.js';
 import { findStackedPairs, isValuePair } from './findStackedPairs.js';
@@ -17,7 +17,11 @@ function findHeaderEnd(textRows, columns) {
     for (const [index, { fragments }] of textRows.slice(0, MAX_HEADER_TEXT_ROW_COUNT).entries()) {
         const candidates = fragments.filter(({ col }) => col > 0 && columns[col].holdsValues);
         if (candidates.length === 0) continue;
-        const labelShare = getShare(candidates, ({ text, isValue }) => !isValue || isYear(text));
+        const isUnit = (text) => text.startsWith('(') && fragments[0].col > 0;
+        const labelShare = getShare(
+            candidates,
+            ({ text, isValue }) => !isValue || isYear(text) || isUnit(text),
+        );
         if (labelShare <= MAX_DATA_LABEL_SHARE) break;
         headerEnd = index + 1;
     }
@@ -36,7 +40,9 @@ function getWindow(values, index) {
 function measureRowPitches(textRows, pairsByTextRow, bands) {
     const valuePitches = pairsByTextRow.map((pairs, index) => {
         const isConsecutive = ({ upper }) => upper.col > 0 && upper.textRowIndex === index - 1;
-        return pairs.find((pair) => isValuePair(pair) && isConsecutive(pair))?.pitch;
+        const startsRow = pairs.some((pair) => isValuePair(pair) && isConsecutive(pair));
+        // Beside a wrapped cell the values are further apart than the rows' nearest lines.
+        return startsRow ? getMin(pairs, ({ pitch }) => pitch) : null;
     });
     const headerIndex = textRows.findIndex(({ fragments }) => fragments.length > 1);
     // The space below the header and around the ruling line of a group is often larger.

@@ -28,12 +28,13 @@ function isWrappedKey(pair) {
 function decideByStructure(pair) {
     const { upper, lower, upperRow, lowerRow, column } = pair;
     if (pair.isRuled || pair.isBranching) return false;
-    if (lowerRow.band.isSingleRow && lowerRow.band === upperRow.band) return true;
+    const isInOneBand = lowerRow.band.isSingleRow && lowerRow.band === upperRow.band;
+    const isHeader = upperRow.isHeader && lowerRow.isHeader;
+    if (isHeader && getAlignmentError(upper, lower) > MAX_HEADER_ALIGNMENT_ERROR) return false;
+    if (isInOneBand) return true;
     if (pair.pitch > MAX_WRAP_PITCH) return false;
     if (isValuePair(pair) && column.holdsValues) return isWrappedKey(pair);
-    if (upperRow.isHeader && lowerRow.isHeader) {
-        return getAlignmentError(upper, lower) < MAX_HEADER_ALIGNMENT_ERROR;
-    }
+    if (isHeader) return true;
     if (lower.isValue && column.holdsValues) return false;
     const startsBody = upperRow.isHeader && lower.col === 0 && !isTight(pair);
     return startsBody ? false : null;

@@ -35,8 +35,9 @@ function isOutdented({ upper, lower }) {
     return lower.left < upper.left && getAlignmentError(upper, lower) > MIN_INDENT;
 }
 
-function continuesInLowerCase({ lower, block }) {
-    return startsInLowerCase(lower.text) && !startsInLowerCase(block.fragments[0].text);
+function continuesInLowerCase({ lower, block, column }) {
+    const isLowerCaseUsual = column.isLowerCase && startsInLowerCase(block.fragments[0].text);
+    return startsInLowerCase(lower.text) && !isLowerCaseUsual;
 }
 
 /** A cell that ruling lines leave open beside several rows is exempt: it spans those rows. */
