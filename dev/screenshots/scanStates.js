@@ -85,5 +85,17 @@ export const SCAN_STATES = {
         expectText('Couldn’t read this photo'),
     ),
     'result-table': defineState({ share: 'stock-count' }, readTable, waitForEditor),
+    'result-titled': defineState(
+        { share: 'stock-count' },
+        readTable,
+        pressButton('Use it as the scan’s name'),
+    ),
+    'result-illegible': defineState(
+        { share: 'stock-count' },
+        waitForCrop,
+        pressButton('Rotate'),
+        readTable,
+        expectText('hard to read'),
+    ),
     'result-one-column': defineState({ share: 'shopping-list' }, readTable, waitForEditor),
 };

@@ -7,6 +7,7 @@ import Touchable from './Touchable.js';
 const VARIANTS = {
     primary: { background: 'primary', content: 'onPrimary' },
     secondary: { background: 'primaryTint', content: 'primary' },
+    surface: { background: 'surface', content: 'primary' },
     accent: { background: 'accent', content: 'onAccent' },
     danger: { background: 'danger', content: 'onDanger' },
     flag: { background: 'flagFill', content: 'flagText' },

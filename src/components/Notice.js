@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useColors } from '../styles/theme.js';
 import AppText from './AppText.js';
+import Button from './Button.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 
@@ -9,20 +10,12 @@ const TONES = {
     error: { icon: 'alert-circle-outline', background: 'dangerTint', iconColor: 'danger' },
 };
 
-/** An inline message. `children` (an action, for example) are laid out below it. */
-export default function Notice({
-    tone = 'info',
-    icon,
-    title,
-    message,
-    onDismiss,
-    style,
-    children,
-}) {
+/** An inline message. `action`, a `{ label, onPress }`, is a button below it. */
+export default function Notice({ tone = 'info', icon, title, message, action, onDismiss }) {
     const colors = useColors();
     const { icon: defaultIcon, background, iconColor } = TONES[tone];
     return (
-        <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+        <View style={[styles.notice, { backgroundColor: colors[background] }]}>
             <View style={styles.row}>
                 <Icon name={icon ?? defaultIcon} color={iconColor} />
                 <View aria-live="polite" style={styles.text}>
@@ -43,7 +36,7 @@ export default function Notice({
                     />
                 )}
             </View>
-            {children}
+            {action && <Button variant="surface" isCompact {...action} />}
         </View>
     );
 }

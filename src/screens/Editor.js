@@ -9,7 +9,7 @@ import { useSheet } from '../state/LibraryContext.js';
 import { MAX_BAR_FONT_SCALE, useColors } from '../styles/theme.js';
 import SheetEditor from './editor/SheetEditor.js';
 
-function EditorSession({ sheetId, notices = [], onBack }) {
+function EditorSession({ sheetId, notices, onBack }) {
     const colors = useColors();
     const sheet = useSheet(sheetId);
     const { store, loadError, retryLoad } = useEditorSession(sheetId);
@@ -54,7 +54,7 @@ function EditorSession({ sheetId, notices = [], onBack }) {
     );
 }
 
-/** Route params: `sheetId`, and `notices`, sentences about the scan that are shown as a banner. */
+/** Route params: `sheetId`, and for a new scan `notices`, sentences that are shown as a banner. */
 export default function Editor({ navigation, route }) {
     const colors = useColors();
     const { sheetId, notices } = route.params;

@@ -14,10 +14,16 @@ function describeSaveError(error) {
 }
 
 /**
- * The banners above the grid: a failed save, and the `notices` of the last page that was read.
+ * The banners above the grid: a failed save, the last page's `notices` and a title suggestion.
  * With `isCompact`, while the cell editor needs the space, only a failed save shows, in one line.
  */
-export default function EditorNotices({ saveError, notices, isCompact, onDismissNotices }) {
+export default function EditorNotices({
+    saveError,
+    notices,
+    titleSuggestion,
+    isCompact,
+    onDismissNotices,
+}) {
     const styles = useThemedStyles(createStyles);
     const saveFailure = saveError && describeSaveError(saveError);
     const noticeText = notices.join(' ');
@@ -31,7 +37,7 @@ export default function EditorNotices({ saveError, notices, isCompact, onDismiss
             </AppText>
         );
     }
-    if (isCompact || (!saveFailure && !noticeText)) return null;
+    if (isCompact || (!saveFailure && !noticeText && !titleSuggestion)) return null;
     return (
         <ScrollView
             alwaysBounceVertical={false}
@@ -40,6 +46,14 @@ export default function EditorNotices({ saveError, notices, isCompact, onDismiss
         >
             {saveFailure && <Notice tone="error" {...saveFailure} />}
             {noticeText !== '' && <Notice message={noticeText} onDismiss={onDismissNotices} />}
+            {titleSuggestion && (
+                <Notice
+                    icon="format-title"
+                    message="Row 1 looks like a title."
+                    action={{ label: 'Use it as the scan’s name', onPress: titleSuggestion.accept }}
+                    onDismiss={titleSuggestion.dismiss}
+                />
+            )}
         </ScrollView>
     );
 }

@@ -18,6 +18,7 @@ import { useAddPage } from './useAddPage.js';
 import { useEditMenus } from './useEditMenus.js';
 import { useLeaveGuard } from './useLeaveGuard.js';
 import { useReviewFeedback } from './useReviewFeedback.js';
+import { useTitleSuggestion } from './useTitleSuggestion.js';
 
 const HEADER_TOGGLE = { type: 'headerToggle', payload: {} };
 
@@ -29,7 +30,7 @@ function useCoveredHeight(sheetHeight) {
     return sheetHeight + Math.max(0, keyboardHeight - insets.bottom);
 }
 
-/** The editor of a loaded sheet. It needs an EditorContext. */
+/** The editor of a loaded sheet. It needs an EditorContext. Only a new scan has `initialNotices`. */
 export default function SheetEditor({ sheet, initialNotices, onBack }) {
     const navigation = useNavigation();
     const actions = useEditorActions();
@@ -43,12 +44,13 @@ export default function SheetEditor({ sheet, initialNotices, onBack }) {
     const isSheetOpen = useEditorState((state) => state.mode !== 'grid');
     const flaggedCount = useEditorState(getFlaggedCount);
 
-    const [notices, setNotices] = useState(initialNotices);
+    const [notices, setNotices] = useState(initialNotices ?? []);
     const [overlay, setOverlay] = useState(null);
     const [sheetHeight, setSheetHeight] = useState(0);
     const coveredHeight = useCoveredHeight(sheetHeight);
     const menus = useEditMenus();
-    const addPage = useAddPage(sheet.id, setNotices);
+    const addPage = useAddPage(sheet, setNotices);
+    const titleSuggestion = useTitleSuggestion(sheet.id, initialNotices !== undefined);
     useLeaveGuard();
     useReviewFeedback(flaggedCount);
 
@@ -73,6 +75,7 @@ export default function SheetEditor({ sheet, initialNotices, onBack }) {
                 <SheetHeader sheet={sheet} onBack={onBack} onExport={openExport} />
                 <EditorNotices
                     saveError={saveError}
+                    titleSuggestion={titleSuggestion}
                     notices={notices}
                     isCompact={isSheetOpen}
                     onDismissNotices={() => setNotices([])}

@@ -14,7 +14,7 @@ import { useSheetRepository } from '../../state/LibraryContext.js';
 import { useScan } from '../../state/scan/ScanContext.js';
 
 /** Returns `addPage()`, which scans another page and appends its rows as one undo step. */
-export function useAddPage(sheetId, showNotices) {
+export function useAddPage(sheet, showNotices) {
     const navigation = useNavigation();
     const repository = useSheetRepository();
     const { getState, actions } = useEditorStore();
@@ -25,6 +25,7 @@ export function useAddPage(sheetId, showNotices) {
     function joinToSheet(page, imagePaths, removeRepeats) {
         return joinPage(getTable(getState()), createTable(page.grid, imagePaths), {
             removeRepeats,
+            sheetTitle: sheet.title,
         });
     }
 
@@ -34,7 +35,7 @@ export function useAddPage(sheetId, showNotices) {
     }
 
     async function appendPage(page, removeRepeats) {
-        const imagePath = await repository.storePageImage(sheetId, page.image.uri);
+        const imagePath = await repository.storePageImage(sheet.id, page.image.uri);
         const join = joinToSheet(page, [imagePath], removeRepeats);
         const selection = { row: join.firstAddedRow, col: null, isScrolledToTop: true };
         actions.applyEdit({ type: 'tableReplace', payload: { table: join.table } }, selection);

@@ -45,14 +45,15 @@ function findOverlap(tableRows, bodyRows, columns) {
  *
  * @param {Table} table
  * @param {Table} pageTable The new page: createTable(grid, [imagePath]).
- * @param {{ removeRepeats?: boolean }} [options] Leaves out the rows counted in `repeatedRowCount`.
+ * @param {boolean} [options.removeRepeats] Leaves out the rows counted in `repeatedRowCount`.
+ * @param {string} [options.sheetTitle] Counts as a title of `table` that the page may repeat.
  * @returns {{ table, firstAddedRow, addedRowCount, addedColCount, repeatedRowCount,
  *     overflowRowCount, overflowColCount }} The overflow counts are the rows and new columns that
  *     the returned table lacks because of MAX_ROW_COUNT and MAX_COL_COUNT.
  */
-export function joinPage(table, pageTable, { removeRepeats = false } = {}) {
+export function joinPage(table, pageTable, { removeRepeats = false, sheetTitle = '' } = {}) {
     const pageRows = setPageIndex(pageTable.rows, table.imagePaths.length);
-    const header = findRepeatedHeader(table, pageRows);
+    const header = findRepeatedHeader(table, pageRows, sheetTitle);
     const alignment = { ...header, ...matchColumns(table.rows, pageRows, header) };
     const { columns, overflowColCount } = arrangeColumns(getColCount(table), pageRows, alignment);
 

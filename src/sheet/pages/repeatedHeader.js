@@ -106,7 +106,7 @@ function countRepeatedSubheaders(tableRows, tableHeaderIndex, pageRowsBelowHeade
  * @returns {{ tableHeaderIndex, pageHeaderIndex, repeatedIndices }} Row indices, -1 where there is
  *     no header. `repeatedIndices` lists the page's header and its repeated titles and subheaders.
  */
-export function findRepeatedHeader(table, pageRows) {
+export function findRepeatedHeader(table, pageRows, sheetTitle) {
     const tableHeaderIndex = findFirstFullRow(table);
     if (tableHeaderIndex < 0) return NO_REPEATED_HEADER;
     const isKnownHeader = table.headerRow || isLabelRow(table.rows, tableHeaderIndex);
@@ -117,6 +117,7 @@ export function findRepeatedHeader(table, pageRows) {
     if (pageHeaderIndex < 0) return unrepeatedHeader;
 
     const titleRows = table.rows.slice(0, tableHeaderIndex);
+    if (sheetTitle) titleRows.push([{ text: sheetTitle }]);
     const titleIndices = listIndices(0, pageHeaderIndex).filter((row) =>
         titleRows.some((titleRow) => isSameHeading(titleRow, pageRows[row])),
     );

@@ -15,6 +15,7 @@ const FIRST_CJK_CHARACTER = '\u2e80';
 /** Longer text wraps, so measuring further would not widen the column. */
 const MAX_TEXT_WIDTH = 15;
 const MIN_WRAPPED_HEADER_WIDTH = 6.5;
+const MAX_WRAPPED_HEADER_WIDTH = 9;
 const WRAPPED_HEADER_FRACTION = 0.62;
 
 function getCharacterWidth(character) {
@@ -45,7 +46,9 @@ function measureProportionalCell(cell) {
 function measureHeaderCell(cell) {
     const width = measureProportionalCell(cell) * BOLD_FACTOR;
     const wrappedWidth = Math.max(MIN_WRAPPED_HEADER_WIDTH, width * WRAPPED_HEADER_FRACTION);
-    return cell.text.includes(' ') ? Math.min(width, wrappedWidth) : width;
+    return cell.text.includes(' ')
+        ? Math.min(width, wrappedWidth, MAX_WRAPPED_HEADER_WIDTH)
+        : width;
 }
 
 const measureMonoCell = (cell) => cell.text.length * MONO_WIDTH;
