@@ -23,6 +23,14 @@ const SEED_TABLES = [
         '06/03/2026 Bus fare | 12.00 | | 1,738.00 | 7.1 g',
         '09/03/2026 Electricity | 83.20 | | 1,654.80 | 3.3 g',
     ],
+    [
+        'Product | Opening | In | Out | Closing',
+        'Lager | 180 | 48 | 14 | 214',
+        'Cider | 101 | 24 | 3 | 122',
+        'Tonic | 148 | - | 26 | 122',
+        'Juice | 196 | 48 | 1 | 243',
+        'Crisps | 55 | 48 | 11 | 92',
+    ],
 ].map((lines) => buildTable(lines));
 
 const EDIT_TYPES = [

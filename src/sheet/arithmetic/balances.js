@@ -1,6 +1,6 @@
 /** Checks a running balance. */
 
-import { findBalanceRelations } from './findBalanceRelations.js';
+import { findBalanceRelations, isMisreadBalance } from './findBalanceRelations.js';
 import {
     createRepairMismatch,
     createResultMismatch,
@@ -62,13 +62,6 @@ function explainStep(balanceColumn, { operands, steps }, index) {
     return operands.length > 1 && repair.column !== balanceColumn && reversesSign(repair)
         ? createResultMismatch(repair, [], WRONG_COLUMN_FAULT)
         : createRepairMismatch(repair, transactionTerms, BALANCE_FAULT);
-}
-
-/** A misread balance breaks the step before it and the step after it, by opposite amounts. */
-function isMisreadBalance(step, nextStep) {
-    return (
-        nextStep?.earlierRow === step.laterRow && Math.abs(step.error + nextStep.error) < EPSILON
-    );
 }
 
 function explainSteps(balanceColumn, relation) {

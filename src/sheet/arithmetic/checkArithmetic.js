@@ -1,8 +1,9 @@
 import { findBalanceMismatches } from './balances.js';
 import { findProductMismatches } from './products.js';
+import { findRowSumMismatches, MAX_ADDEND_COUNT } from './rowSums.js';
 import { checkTotals, selectTotalMismatches } from './totals.js';
 
-/** Operands are sought among this many numeric columns to the left of a result. */
+/** Factors and transactions are sought among this many numeric columns to the left of a result. */
 const MAX_OPERAND_DISTANCE = 5;
 
 /** Returns the rows that any column labels as totals or as deductions, in ascending order. */
@@ -34,7 +35,8 @@ function computeIfChanged(previous, inputs, compute) {
         : { inputs, result: compute() };
 }
 
-function checkColumn(column, precedingColumns, labelledRows, previous) {
+function checkColumn(column, addendColumns, labelledRows, previous) {
+    const precedingColumns = addendColumns.slice(-MAX_OPERAND_DISTANCE);
     const { totalRows } = labelledRows;
     return {
         products: computeIfChanged(previous?.products, precedingColumns, () =>
@@ -42,6 +44,9 @@ function checkColumn(column, precedingColumns, labelledRows, previous) {
         ),
         balances: computeIfChanged(previous?.balances, [...precedingColumns, ...totalRows], () =>
             findBalanceMismatches(column, precedingColumns, totalRows),
+        ),
+        rowSums: computeIfChanged(previous?.rowSums, addendColumns, () =>
+            findRowSumMismatches(column, addendColumns),
         ),
         totals: computeIfChanged(previous?.totals, [JSON.stringify(labelledRows)], () =>
             checkTotals(column, labelledRows),
@@ -57,18 +62,16 @@ export function checkArithmetic(columns, previous) {
     const labelledRows = collectLabelledRows(columns);
     const numericColumns = columns.filter((column) => column.isNumeric);
     const checks = numericColumns.map((column, index) => {
-        const precedingColumns = numericColumns.slice(
-            Math.max(0, index - MAX_OPERAND_DISTANCE),
-            index,
-        );
+        const addendColumns = numericColumns.slice(Math.max(0, index - MAX_ADDEND_COUNT), index);
         const previousChecks = previous?.checksByColumn.get(column);
-        return checkColumn(column, precedingColumns, labelledRows, previousChecks);
+        return checkColumn(column, addendColumns, labelledRows, previousChecks);
     });
     const totalChecks = checks.flatMap(({ totals }) => totals.result);
     return {
         mismatches: [
             ...checks.flatMap(({ products }) => products.result),
             ...checks.flatMap(({ balances }) => balances.result),
+            ...checks.flatMap(({ rowSums }) => rowSums.result),
             ...selectTotalMismatches(totalChecks, labelledRows.certainTotalRows),
         ],
         totalRows: labelledRows.certainTotalRows,

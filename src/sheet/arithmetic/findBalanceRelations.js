@@ -50,6 +50,13 @@ function sumTransactions(operands, earlierRow, laterRow) {
     return sum;
 }
 
+/** A misread balance breaks the step before it and the step after it, by opposite amounts. */
+export function isMisreadBalance(step, nextStep) {
+    return (
+        step?.laterRow === nextStep?.earlierRow && Math.abs(step.error + nextStep.error) < EPSILON
+    );
+}
+
 /** Computes the steps with `balanceRows` as the date order; returns null once too many fail. */
 function testHypothesis(balances, balanceRows, operands) {
     const steps = [];
@@ -64,8 +71,10 @@ function testHypothesis(balances, balanceRows, operands) {
         if (Number.isNaN(error) || (isMatch && change === 0)) {
             continue;
         }
-        steps.push({ earlierRow, laterRow, error: isMatch ? 0 : error });
-        matchCount += isMatch ? 1 : 0;
+        const step = { earlierRow, laterRow, error: isMatch ? 0 : error };
+        // Two steps that fail by opposite amounts hold when taken together.
+        matchCount += isMatch || isMisreadBalance(steps[steps.length - 1], step) ? 1 : 0;
+        steps.push(step);
         if (steps.length - 2 * matchCount >= MAX_MISMATCH_LEAD) {
             return null;
         }

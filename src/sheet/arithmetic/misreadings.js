@@ -13,10 +13,16 @@ import { formatNumber } from '../formatNumber.js';
 export const EPSILON = 1e-6;
 
 /** Lower ranks are likelier. */
-export const MISREADING_RANKS = { lostSign: 0, lostSeparator: 0, similarDigit: 1, otherDigit: 2 };
-const SIMILAR_DIGIT_PAIRS = '06 08 09 14 17 27 35 38 49 56 58 68 89'.split(' ');
-/** Among equally likely repairs, a cell stands out if its doubt is this many times the others'. */
-const MIN_DOUBT_RATIO = 2;
+export const MISREADING_RANKS = {
+    lostSign: 0,
+    lostSeparator: 0,
+    wrongDigit: 1,
+    lostOrExtraDigit: 2,
+};
+/** Among equally likely repairs, a cell stands out if it has this much more doubt than the rest. */
+const MIN_DOUBT_LEAD = 0.05;
+/** Integer totals below this are taken to sum counts, which are not rounded. */
+const MIN_ROUNDED_INTEGER = 99;
 const MAX_LOST_DECIMAL_COUNT = 3;
 
 /** Returns the value of the last displayed digit: 0.01 for two decimals. */
@@ -24,14 +30,30 @@ export function getUnit(decimalCount) {
     return 10 ** -decimalCount;
 }
 
+/** Returns the number of displayed digits, without leading zeros. */
+export function countDigits({ value, decimalCount }) {
+    return String(Math.round(Math.abs(value) / getUnit(decimalCount))).length;
+}
+
+export function isCount({ value, decimalCount, isPercent }) {
+    return decimalCount === 0 && !isPercent && Math.abs(value) < MIN_ROUNDED_INTEGER;
+}
+
+/** Allows about three standard deviations of the error that rounding each addend causes. */
+export function getSumTolerance(total, addendCount) {
+    if (isCount(total)) {
+        return getUnit(0) / 2 + EPSILON;
+    }
+    const unitCount = Math.floor(Math.min((addendCount + 1) / 2, Math.sqrt(addendCount + 1)));
+    return unitCount * getUnit(total.decimalCount) + EPSILON;
+}
+
 function rankDigitMisreading(digits, impliedDigits) {
-    const index = findSingleEdit(digits, impliedDigits);
-    if (index < 0) {
+    if (findSingleEdit(digits, impliedDigits) < 0) {
         return null;
     }
-    const pair = [digits[index], impliedDigits[index]].sort().join('');
-    const isSimilar = digits.length === impliedDigits.length && SIMILAR_DIGIT_PAIRS.includes(pair);
-    return isSimilar ? MISREADING_RANKS.similarDigit : MISREADING_RANKS.otherDigit;
+    const { wrongDigit, lostOrExtraDigit } = MISREADING_RANKS;
+    return digits.length === impliedDigits.length ? wrongDigit : lostOrExtraDigit;
 }
 
 function findLostDecimalCount({ value, decimalCount }, impliedValue) {
@@ -71,20 +93,22 @@ export function formatCellValue({ column, row }, value, decimalCount = column.fo
     return formatNumber(value, { ...column.format, decimalCount, prefix, suffix, isPercent });
 }
 
-/** Returns the one term whose misreading, of at most `maxRank`, is likeliest, or null on a tie. */
-export function findLikeliestRepair(terms, maxRank = MISREADING_RANKS.otherDigit) {
-    const repairs = [];
-    terms.forEach((term) => {
+/** Returns each of `terms` that one misreading explains, with its rank and decimal count. */
+export function listRepairs(terms) {
+    return terms.flatMap((term) => {
         const { numbers, format } = term.column;
         const misreading = classifyMisreading(numbers[term.row], term.impliedValue, format);
-        if (misreading && misreading.rank <= maxRank) {
-            repairs.push({ ...term, ...misreading, doubt: getDoubt(term) });
-        }
+        return misreading ? [{ ...term, ...misreading, doubt: getDoubt(term) }] : [];
     });
+}
+
+/** Returns the one term whose misreading, of at most `maxRank`, is likeliest, or null on a tie. */
+export function findLikeliestRepair(terms, maxRank = Infinity) {
+    const repairs = listRepairs(terms).filter(({ rank }) => rank <= maxRank);
     repairs.sort((first, second) => first.rank - second.rank || second.doubt - first.doubt);
     const [best = null, runnerUp] = repairs;
     const isTie =
-        runnerUp && runnerUp.rank === best.rank && best.doubt <= runnerUp.doubt * MIN_DOUBT_RATIO;
+        runnerUp && runnerUp.rank === best.rank && best.doubt - runnerUp.doubt < MIN_DOUBT_LEAD;
     return isTie ? null : best;
 }
 

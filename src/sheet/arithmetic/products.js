@@ -1,6 +1,7 @@
 /** Checks quantity × price = amount. */
 
 import {
+    countDigits,
     createRepairMismatch,
     createResultMismatch,
     EPSILON,
@@ -35,9 +36,7 @@ function isProduct(first, second, amount) {
 
 function countEvidenceDigits(first, second, amount) {
     const isTrivial = first.value === 1 || second.value === 1 || amount.value === 0;
-    return isTrivial
-        ? 0
-        : String(Math.round(Math.abs(amount.value) / getUnit(amount.decimalCount))).length;
+    return isTrivial ? 0 : countDigits(amount);
 }
 
 /** Returns { factors, matchingRows, failingRows } if the product holds in most rows, or null. */

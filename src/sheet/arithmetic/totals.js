@@ -3,18 +3,19 @@
 import {
     createRepairMismatch,
     createResultMismatch,
-    EPSILON,
     findLikeliestRepair,
     formatCellValue,
-    getUnit,
+    getSumTolerance,
+    isCount,
     MISREADING_RANKS,
 } from './misreadings.js';
 
 const REASON = 'totalMismatch';
-/** Integer totals below this are taken to sum counts, which are not rounded. */
-const MIN_ROUNDED_INTEGER = 99;
-/** A total that is further than this factor from the sum is taken to be some other figure. */
-const MAX_TOTAL_RATIO = 2;
+/**
+ * A total that is further than this factor from the sum sums other rows: with a level of
+ * sub-items, for example, the column adds up to twice its total.
+ */
+const MAX_TOTAL_RATIO = 1.8;
 
 /**
  * Returns the lists of rows that the total in `totalRow` may sum, the likeliest first: its
@@ -41,19 +42,6 @@ function listAddendRows({ itemRows, totalRows }, totalRow) {
         lists.push(followingRows, totalRows.slice(index + 1));
     }
     return lists.filter((rows) => rows.length > 0);
-}
-
-function isCount({ value, decimalCount, isPercent }) {
-    return decimalCount === 0 && !isPercent && Math.abs(value) < MIN_ROUNDED_INTEGER;
-}
-
-/** Allows about three standard deviations of the error that rounding each addend causes. */
-function getTolerance(total, addendCount) {
-    if (isCount(total)) {
-        return getUnit(0) / 2 + EPSILON;
-    }
-    const unitCount = Math.floor(Math.min((addendCount + 1) / 2, Math.sqrt(addendCount + 1)));
-    return unitCount * getUnit(total.decimalCount) + EPSILON;
 }
 
 /** Returns the sums to try for `rows`: with unsigned discounts subtracted, and as printed. */
@@ -89,9 +77,9 @@ function findTotalRepair(column, totalRow, sum) {
     if (isAverage && isCount(column.numbers[totalRow])) {
         return null;
     }
-    const { otherDigit, lostSign } = MISREADING_RANKS;
+
     const terms = createTerms(column, totalRow, sum);
-    const repair = findLikeliestRepair(terms, isAverage ? lostSign : otherDigit);
+    const repair = findLikeliestRepair(terms, isAverage ? MISREADING_RANKS.lostSign : Infinity);
     const sumText = formatCellValue(terms[0], sum.value);
     const totalText = column.tokens[totalRow].text;
     const message = `The column adds up to ${sumText}, but its total is ${totalText}`;
@@ -127,7 +115,7 @@ function checkTotal(column, totalRow, sums) {
     }
     if (
         sums.some(
-            (sum) => Math.abs(sum.value - total.value) <= getTolerance(total, sum.rows.length),
+            (sum) => Math.abs(sum.value - total.value) <= getSumTolerance(total, sum.rows.length),
         )
     ) {
         return { totalRow, mismatch: null };

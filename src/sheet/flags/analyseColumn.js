@@ -1,4 +1,4 @@
-import { findDecimalFaults } from './decimalFaults.js';
+import { findDecimalFaults, findLostSeparatorsAfterZero } from './decimalFaults.js';
 import { describeColumn } from './describeColumn.js';
 import { findJoinedNumbers, findNonNumberFaults } from './nonNumberFaults.js';
 import { findShapeFaults } from './shapeFaults.js';
@@ -12,13 +12,15 @@ function appendUnit(tokens, { row, fault }) {
 }
 
 function findNumberFaults(column) {
-    const isCodeColumn = column.numbers.some((number) => number?.hasLeadingZero);
+    const hasLeadingZeros = column.numbers.some((number) => number?.hasLeadingZero);
     return [
         ...findNonNumberFaults(column),
         ...findJoinedNumbers(column),
         ...findDecimalFaults(column),
         ...findCurrencyFaults(column),
-        ...(isCodeColumn ? findShapeFaults(column) : []),
+        ...(hasLeadingZeros
+            ? [...findLostSeparatorsAfterZero(column), ...findShapeFaults(column)]
+            : []),
     ].map((entry) => appendUnit(column.tokens, entry));
 }
 

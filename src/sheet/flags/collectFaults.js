@@ -1,7 +1,8 @@
 import { countOccurrences } from '../statistics.js';
 
 /** Reasons that compare a cell with its column, and so do not apply to a row of another kind. */
-const PATTERN_REASONS = ['lostSeparator', 'wrongShape', 'malformedNumber'];
+const PATTERN_REASONS = ['lostSeparator', 'wrongSeparator', 'wrongShape', 'malformedNumber'];
+const MIN_EXCEPTIONAL_SHARE = 0.75;
 
 /** Returns the rows in which most numbers break their column's pattern: years or sample sizes. */
 function findExceptionalRows(columns) {
@@ -14,7 +15,9 @@ function findExceptionalRows(columns) {
     );
     const countValues = (row) => numericColumns.filter(({ values }) => values[row] !== null).length;
     return [...faultCounts.keys()].filter(
-        (row) => faultCounts.get(row) > 1 && faultCounts.get(row) >= countValues(row) / 2,
+        (row) =>
+            faultCounts.get(row) > 1 &&
+            faultCounts.get(row) >= countValues(row) * MIN_EXCEPTIONAL_SHARE,
     );
 }
 
@@ -46,10 +49,14 @@ export function collectFaults(columns, { mismatches, totalRows }) {
     const getFault = ({ column, row }) => faultsByColumn.get(column).get(row);
     mismatches.forEach((mismatch) => {
         // One misread cell can break several calculations, and is flagged alone. An exact repair
-        // outweighs another term's odd pattern, but not that term's failure in an earlier check.
+        // outweighs only a fault of another term that has no repair and broke no calculation.
         const isExplained = mismatch.terms
             .map(getFault)
-            .some((fault) => (mismatch.isRepair ? arithmeticFaults.has(fault) : fault));
+            .some(
+                (fault) =>
+                    fault &&
+                    (!mismatch.isRepair || fault.suggestion || arithmeticFaults.has(fault)),
+            );
         if (!isExplained && !getFault(mismatch)) {
             faultsByColumn.get(mismatch.column).set(mismatch.row, mismatch.fault);
         }

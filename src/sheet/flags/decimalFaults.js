@@ -10,6 +10,8 @@ const MIN_REGULAR_SHARE = 0.75;
 const MIN_UNANIMOUS_COUNT = 5;
 /** Several integers may be values whose trailing zeros are not printed, so they get more range. */
 const MIXED_RANGE_FACTOR = 2;
+/** Printed without a decimal even where the other values have one. */
+const ROUND_VALUES = [10, 100];
 const SEPARATOR_NAMES = { '.': 'point', ',': 'comma' };
 
 function rewriteNumber(value, number, format) {
@@ -31,26 +33,40 @@ function findSwappedSeparator(token, format) {
     };
 }
 
+function createLostSeparatorFault(format, suggestion) {
+    const message = `The decimal ${SEPARATOR_NAMES[format.decimalSeparator]} may be missing`;
+    return { reason: 'lostSeparator', message, suggestion };
+}
+
 /** Finds "1865" among "7.40" and "12.00", but not a round "12" or a "100" that ends percentages. */
-function findLostSeparator(number, format, { median, upperBound, isUnanimous }) {
+function findLostSeparator(number, format, { median, upperBound, isUnanimous, isFixedPoint }) {
     const scale = 10 ** format.decimalCount;
     const magnitude = Math.abs(number.value);
-    const hasEnoughDigits = magnitude >= scale || number.hasLeadingZero;
-    if (number.decimalCount > 0 || scale === 1 || !hasEnoughDigits || number.comparator) {
+    if (number.decimalCount > 0 || scale === 1 || magnitude < scale || number.comparator) {
         return null;
     }
     const isCloserWhenRepaired = magnitude > median * Math.sqrt(scale);
-    const isOutOfRange = magnitude > upperBound && isCloserWhenRepaired && magnitude !== 100;
-    const isSuspect = isOutOfRange || number.hasLeadingZero || (isUnanimous && scale > 10);
-    if (!isSuspect) {
+    const isOutOfRange = magnitude > upperBound && isCloserWhenRepaired;
+    const isRound = scale === 10 && ROUND_VALUES.includes(magnitude);
+    // The separator of a grouped integer such as "1,250" shows that no decimals were joined to it.
+    if (isRound || number.isGrouped || !(isOutOfRange || (isUnanimous && isFixedPoint))) {
         return null;
     }
-    return {
-        reason: 'lostSeparator',
-        message: `The decimal ${SEPARATOR_NAMES[format.decimalSeparator]} may be missing`,
-        // A grouped integer such as "1,250" shows that its digits are in the right positions.
-        suggestion: number.isGrouped ? null : rewriteNumber(number.value / scale, number, format),
-    };
+    return createLostSeparatorFault(format, rewriteNumber(number.value / scale, number, format));
+}
+
+/** Finds "068" in a column that has fractions, whatever their length, and so holds no codes. */
+export function findLostSeparatorsAfterZero({ tokens, numbers, format }) {
+    const rows = numbers.flatMap((number, row) =>
+        number?.hasLeadingZero && number.decimalCount === 0 ? [row] : [],
+    );
+    if (numbers.filter((number) => number?.decimalCount > 0).length <= rows.length) {
+        return [];
+    }
+    return rows.map((row) => {
+        const suggestion = tokens[row].text.replace('0', `0${format.decimalSeparator}`);
+        return { row, fault: createLostSeparatorFault(format, suggestion) };
+    });
 }
 
 /** Returns { row, fault } for each number of a numeric `column` with a misread separator. */
@@ -72,6 +88,8 @@ export function findDecimalFaults({ tokens, numbers, format }) {
     const regularValues = {
         median: getMedian(magnitudes),
         upperBound: Math.max(...magnitudes) * (irregularRows.length > 1 ? MIXED_RANGE_FACTOR : 1),
+        // A column that prints "7.0" would not print "7"; amounts of money always show their cents.
+        isFixedPoint: format.decimalCount > 1 || magnitudes.some(Number.isInteger),
         isUnanimous: irregularRows.length === 1 && magnitudes.length >= MIN_UNANIMOUS_COUNT,
     };
     return irregularRows

@@ -42,8 +42,10 @@ function findFirstValueRow(tokens, hasHeader) {
     if (firstRow < 0 || firstRow >= MAX_HEADING_ROW_COUNT || !YEAR.test(tokens[firstRow].text)) {
         return firstRow;
     }
+    const laterTokens = tokens.slice(firstRow + 1).filter(isNumberLike);
+    const fourDigitCount = laterTokens.filter(({ text }) => /^\d{4}$/.test(text)).length;
     const secondRow = findNumberFrom(firstRow + 1);
-    return secondRow >= 0 && !/^\d{4}$/.test(tokens[secondRow].text) ? secondRow : firstRow;
+    return secondRow >= 0 && fourDigitCount < laterTokens.length / 2 ? secondRow : firstRow;
 }
 
 function isNumericColumn(bodyTokens, numberTokens) {

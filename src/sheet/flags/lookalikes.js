@@ -8,7 +8,6 @@ export const DIGIT_BY_LOOKALIKE = {
     l: '1',
     i: '1',
     '|': '1',
-    '!': '1',
     Z: '2',
     z: '2',
     S: '5',

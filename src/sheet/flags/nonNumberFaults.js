@@ -8,7 +8,7 @@ import { isValueToken } from './parseCellText.js';
 
 const LETTER = new RegExp(`[${LETTERS}]`);
 /** A number followed by a footnote mark, a remark in brackets or a unit. */
-const ANNOTATED_NUMBER = /^(.*?\d%?)(?:\s*[*†‡§¹²³]+|\s*\(.+\)|\s+[^\d\s.,]\D*|[A-Za-z]{2,}\.?)$/;
+const ANNOTATED_NUMBER = /^(.*?\d%?)(?:\s*[*!†‡§¹²³]+|\s*\(.+\)|\s+[^\d\s.,]\D*|[A-Za-z]{2,}\.?)$/;
 const MARKED_NUMBER = /^[*†‡§]+(.+)$/;
 const RANGE_OR_RATIO = /\d\s?[-–—/:]\s?\d|\d\+$/;
 const DIGITS_AND_SEPARATORS = /^(\D*?)(\d[\d.,:;'’\s]*)(\D*)$/;
@@ -50,7 +50,7 @@ function repairSeparators(text, format) {
         ...format,
         groupSeparator: format.groupSeparator || ownGroupSeparator,
         prefix: match[1],
-        suffix: match[3],
+        suffix: /\s*$/.exec(match[2])[0] + match[3],
         isPercent: false,
     };
     const repairedText = formatNumber(value, bareFormat);
@@ -59,7 +59,9 @@ function repairSeparators(text, format) {
 
 function hasSeveralNumbers(text) {
     const words = text.split(/\s+/);
-    return words.length > 1 && words.every((word) => parseNumber(word, null));
+    return (
+        words.length > 1 && words.every((word) => parseNumber(word, null)?.hasLeadingZero === false)
+    );
 }
 
 function isMostlyDigits(text) {

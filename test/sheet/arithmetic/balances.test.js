@@ -60,6 +60,13 @@ describe.each(
     });
 });
 
+test('a misread balance is repaired in a statement with only three steps', () => {
+    const lines = STATEMENTS['a signed amount column'].slice(0, 5);
+    expect(findFlagsAfterMisreading(lines, '845.50', '345.50')).toMatchObject([
+        { suggestion: '845.50' },
+    ]);
+});
+
 test('a lost minus sign is repaired', () => {
     const flags = findFlagsAfterMisreading(STATEMENTS['a signed amount column'], '-12.30', '12.30');
     expect(flags).toMatchObject([{ text: '12.30', suggestion: '-12.30' }]);

@@ -42,6 +42,17 @@ test('a total above its items is checked', () => {
     expect(findFlags(table)).toMatchObject([{ text: '70.25', reason: 'totalMismatch' }]);
 });
 
+test('a total above items and their sub-items is not flagged', () => {
+    const lines = [
+        'Total | 100.0',
+        'Health | 60.1',
+        'Hospitals | 60.1',
+        'Transport | 39.9',
+        'Roads | 39.8',
+    ];
+    expect(findFlags(buildTable(['Function | Percent', ...lines]))).toEqual([]);
+});
+
 test('a total that no misreading explains is flagged with the sum', () => {
     expect(findFlags(buildReceipt('Total | 70.25'))).toMatchObject([
         { text: '70.25', message: 'The column adds up to 63.60', suggestion: null },
@@ -64,7 +75,7 @@ test('a lost decimal point in the total itself is repaired', () => {
     ]);
 });
 
-test('the only cell with a lookalike digit that fits is repaired', () => {
+test('the only cell in which one digit would fit is repaired', () => {
     const table = buildTable(['Item | Cost', 'Paper | 22.50', 'Ink | 48.00', 'Total | 65.50']);
     expect(findFlags(table)).toMatchObject([{ text: '48.00', suggestion: '43.00' }]);
 });

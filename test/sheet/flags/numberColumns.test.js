@@ -23,6 +23,9 @@ test.each([
     ['1O.5 g', WEIGHTS, 'letterInNumber', '10.5 g'],
     ['1865', PRICES, 'lostSeparator', '18.65'],
     ['045', COMMA_PRICES, 'lostSeparator', '0,45'],
+    ['068', ['6.2', '68', '0.25', '14'], 'lostSeparator', '0.68'],
+    ['48', ['5.0', '61.3', '72.8', '44.1', '9.7'], 'lostSeparator', '4.8'],
+    ['2 08678 €', ['12,50 €', '1 204,00 €'], 'wrongSeparator', '2 086,78 €'],
     ['235 g', WEIGHTS, 'lostSeparator', '23.5 g'],
     ['7,45', PRICES, 'wrongSeparator', '7.45'],
     ['7 45', PRICES, 'wrongSeparator', '7.45'],
@@ -45,7 +48,7 @@ test.each([
     ['codes with leading zeros', ['00742', '00743', '10200', '00009']],
     ['placeholders', [...COUNTS, '-', 'n/a', '…']],
     ['a word in the position of a value', [...COUNTS, 'sold out']],
-    ['footnote marks', [...COUNTS, '45*', '*12', '107 (1)']],
+    ['footnote marks', [...COUNTS, '45*', '*12', '7!', '107 (1)']],
     ['a value with a unit', [...COUNTS, '12 boxes']],
     ['a range', [...COUNTS, '10-12']],
     ['house numbers with letters', [...COUNTS, '12A', '12B']],
@@ -79,6 +82,16 @@ describe('rows that are not data', () => {
             ['Site | 2025 | 2026', ...DATA_LINES, 'Depot | 2025 | 2026'],
         ],
         ['a row of sample sizes', ['Site | A | B', ...DATA_LINES, 'Responses | 1200 | 1350']],
+        [
+            'a row of grouped counts',
+            [
+                'Term | A | B',
+                'Age | 0.527 | 0.288',
+                'Urban | 0.295 | 0.427',
+                'Union | 0.118 | 0.149',
+                'Observations | 4,210 | 3,988',
+            ],
+        ],
         ['a footnote', ['Site | A | B', ...DATA_LINES, '1) Estimated | Source: survey of 2026 | ']],
     ])('%s are not flagged', (_, lines) => {
         expect(findFlags(buildTable(lines, { headerRow: false }))).toEqual([]);
