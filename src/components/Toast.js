@@ -7,7 +7,7 @@ import { ANIMATION_DURATION_MS, radius, spacing, useThemedStyles } from '../styl
 import AppText from './AppText.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
-const TOAST_DURATION_MS = 4000;
+const TOAST_DURATION_MS = 3000;
 
 /** Clears the editor's toolbar and review bar, and the tab bar with its floating button. */
 const BOTTOM_OFFSET = 140;

@@ -20,11 +20,17 @@ test('a new cell’s preview comes from its own page', async () => {
     expect(await screen.findByTestId('cell-crop-image')).toHaveProp('source', { uri });
 });
 
+test('the photo viewer opens on the page of the selected row', async () => {
+    await openEditorWithTwoPages();
+    await pressButton('Photo');
+    expect(screen.getByRole('heading', { name: 'Page 2 of 2' })).toBeOnTheScreen();
+});
+
 test('the photo viewer pages through the photos', async () => {
     await openEditorWithTwoPages();
     await pressButton('Photo');
-    await pressButton('Next page');
-    expect(screen.getByRole('heading', { name: 'Page 2 of 2' })).toBeOnTheScreen();
+    await pressButton('Previous page');
+    expect(screen.getByRole('heading', { name: 'Page 1 of 2' })).toBeOnTheScreen();
 });
 
 test('the photo of an undone page is deleted on leaving', async () => {

@@ -3,9 +3,17 @@ import { MAX_BAR_FONT_SCALE, spacing } from '../../styles/theme.js';
 import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';
 
+const DETAIL_PROPS = {
+    variant: 'caption',
+    color: 'textMuted',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+};
+
 /** The cell's name with previous, next and close. `counterText` is set during review. */
 export default function CellEditorHeading({
     title,
+    rowLabel,
     counterText,
     canMoveBack,
     canMoveForward,
@@ -24,16 +32,15 @@ export default function CellEditorHeading({
                 >
                     {title}
                 </AppText>
-                {counterText && (
-                    <AppText
-                        variant="caption"
-                        color="textMuted"
-                        numberOfLines={1}
-                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                    >
-                        {counterText}
-                    </AppText>
-                )}
+                <View style={styles.details}>
+                    {rowLabel !== '' && (
+                        <AppText {...DETAIL_PROPS} style={styles.rowLabel}>
+                            {rowLabel}
+                            {counterText && ' ·'}
+                        </AppText>
+                    )}
+                    {counterText && <AppText {...DETAIL_PROPS}>{counterText}</AppText>}
+                </View>
             </View>
             <IconButton
                 icon="chevron-left"
@@ -60,4 +67,6 @@ const styles = StyleSheet.create({
         marginBottom: spacing.xs,
     },
     titles: { flex: 1 },
+    details: { flexDirection: 'row', gap: spacing.xs },
+    rowLabel: { flexShrink: 1 },
 });

@@ -16,11 +16,12 @@ const MAX_FIELD_HEIGHT = 96;
 export default function CellForm({
     address,
     text,
-    placeholder,
+    isUnread,
     isMultiline,
     isCompact,
     onChangeText,
     onConfirm,
+    onSubmit,
     children,
 }) {
     const styles = useThemedStyles(createStyles);
@@ -31,6 +32,7 @@ export default function CellForm({
 
     const clearText = () => onChangeText('');
     const confirmText = () => onConfirm();
+    const confirmLabel = isUnread && text === '' ? 'Leave empty' : 'Confirm';
     return (
         <>
             <View style={styles.line}>
@@ -40,7 +42,7 @@ export default function CellForm({
                         label="Cell text"
                         isLabelHidden
                         value={text}
-                        placeholder={placeholder}
+                        placeholder={isUnread ? 'Type what you see' : 'Empty cell'}
                         maxLength={MAX_CELL_LENGTH}
                         multiline={isMultiline}
                         // On mount, Android runs focus() before the view is attached, and shows no
@@ -55,7 +57,7 @@ export default function CellForm({
                         enterKeyHint="done"
                         submitBehavior="submit"
                         onChangeText={onChangeText}
-                        onSubmitEditing={confirmText}
+                        onSubmitEditing={() => onSubmit()}
                         inputStyle={[styles.input, isMultiline && styles.multilineInput]}
                     />
                 </View>
@@ -70,7 +72,7 @@ export default function CellForm({
                         />
                         <IconButton
                             icon="check"
-                            label="Confirm"
+                            label={confirmLabel}
                             color="onPrimary"
                             onPress={confirmText}
                             style={styles.confirmIcon}
@@ -88,7 +90,7 @@ export default function CellForm({
                         style={styles.clearButton}
                     />
                     <Button
-                        label="Confirm"
+                        label={confirmLabel}
                         icon="check"
                         onPress={confirmText}
                         style={styles.confirmButton}

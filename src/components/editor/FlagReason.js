@@ -6,11 +6,10 @@ import Touchable from '../Touchable.js';
 /** A suggestion that would leave the message less than this moves to the next line. */
 const MIN_MESSAGE_WIDTH = 120;
 
-/** Why the cell is flagged, with the suggested text as a one-tap fix where there is one. */
-export default function FlagReason({ flag, onUseSuggestion }) {
+/** Why the cell is flagged, with each of `suggestions` as a one-tap fix. */
+export default function FlagReason({ message, suggestions, onUseSuggestion }) {
     const styles = useThemedStyles(createStyles);
     const { fontScale } = useWindowDimensions();
-    const { message, suggestion } = flag;
     return (
         <View style={styles.reason}>
             <AppText
@@ -20,8 +19,9 @@ export default function FlagReason({ flag, onUseSuggestion }) {
             >
                 {message}
             </AppText>
-            {suggestion !== null && (
+            {suggestions.map((suggestion) => (
                 <Touchable
+                    key={suggestion}
                     aria-label={`Use ${suggestion}`}
                     onPress={() => onUseSuggestion(suggestion)}
                     style={styles.suggestion}
@@ -33,7 +33,7 @@ export default function FlagReason({ flag, onUseSuggestion }) {
                         {suggestion}
                     </AppText>
                 </Touchable>
-            )}
+            ))}
         </View>
     );
 }

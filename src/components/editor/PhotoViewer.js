@@ -18,14 +18,13 @@ import { useBackButton } from '../useBackButton.js';
 import PhotoPage from './PhotoPage.js';
 
 /**
- * The original photos, over the editor. `pages` is `{ pageIndex, imageUri, flaggedBoxes }[]`, and
- * `selectedRegion` is `{ pageIndex, box }` or null. It opens on the selected cell's page.
+ * The original photos, over the editor. `pages` is `{ imageUri, flaggedBoxes }[]`. It opens on
+ * `selectedPageIndex`, where it outlines `selectedBox` unless that is null.
  */
-export default function PhotoViewer({ pages, selectedRegion, onClose }) {
+export default function PhotoViewer({ pages, selectedPageIndex, selectedBox, onClose }) {
     const styles = useThemedStyles(createStyles);
     const insets = useSafeAreaInsets();
-    const selectedIndex = pages.findIndex((page) => page.pageIndex === selectedRegion?.pageIndex);
-    const [index, setIndex] = useState(Math.max(0, selectedIndex));
+    const [index, setIndex] = useState(selectedPageIndex);
     const { imageUri, flaggedBoxes } = pages[index];
     const hasSeveralPages = pages.length > 1;
     const title = hasSeveralPages ? `Page ${index + 1} of ${pages.length}` : 'Original photo';
@@ -60,7 +59,7 @@ export default function PhotoViewer({ pages, selectedRegion, onClose }) {
                 imageUri={imageUri}
                 label={title}
                 flaggedBoxes={flaggedBoxes}
-                selectedBox={index === selectedIndex ? selectedRegion.box : null}
+                selectedBox={index === selectedPageIndex ? selectedBox : null}
             />
             <View style={[styles.bar, contentColumn]}>
                 {hasSeveralPages && (

@@ -18,6 +18,11 @@ export function getHeaderText(table, { row, col }) {
     return table.headerRow && row !== 0 ? table.rows[0][col].text : '';
 }
 
+/** Returns the first text with a letter to the left of a cell, which says whose row it is, or ''. */
+export function getRowLabel(table, { row, col }) {
+    return table.rows[row].slice(0, col).find((cell) => /\p{L}/u.test(cell.text))?.text ?? '';
+}
+
 /** Returns `name`, followed by the header text if there is one: "B4 · Qty". */
 export function appendHeaderText(name, headerText) {
     return headerText ? `${name} · ${headerText}` : name;

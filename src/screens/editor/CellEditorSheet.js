@@ -8,6 +8,7 @@ import {
     appendHeaderText,
     formatCellAddress,
     getHeaderText,
+    getRowLabel,
 } from '../../components/editor/cellNames.js';
 import { findCellRegion } from '../../components/editor/cellRegion.js';
 import FlagReason from '../../components/editor/FlagReason.js';
@@ -22,6 +23,7 @@ import {
     getSelectedCell,
     getTable,
     isCellEditorOpen,
+    listSuggestions,
 } from '../../state/editor/editorState.js';
 import { useServices } from '../../state/ServicesContext.js';
 import { spacing } from '../../styles/theme.js';
@@ -44,6 +46,7 @@ function renderHeading(state, actions) {
     return (
         <CellEditorHeading
             title={getCellTitle(state)}
+            rowLabel={getRowLabel(getTable(state), state.selection)}
             counterText={
                 state.mode === 'review' ? describeFlaggedCount(getFlaggedCount(state)) : null
             }
@@ -71,6 +74,11 @@ function CellEditorBody({ state, actions }) {
         actions.confirmCell(suggestion);
     }
 
+    function submitCell() {
+        haptics.playLightImpact();
+        actions.submitCell();
+    }
+
     return (
         <View style={styles.body}>
             {region && (
@@ -85,13 +93,20 @@ function CellEditorBody({ state, actions }) {
             <CellForm
                 address={formatCellAddress(selection)}
                 text={state.draftText ?? cell.text}
-                placeholder={hasUnreadMarks(cell) ? 'Type what you see' : 'Empty cell'}
+                isUnread={hasUnreadMarks(cell)}
                 isMultiline={cell.text.length > MAX_SINGLE_LINE_LENGTH || cell.text.includes('\n')}
                 isCompact={isCompact}
                 onChangeText={actions.setDraftText}
                 onConfirm={confirmCell}
+                onSubmit={submitCell}
             >
-                {flag && <FlagReason flag={flag} onUseSuggestion={confirmCell} />}
+                {flag && (
+                    <FlagReason
+                        message={flag.message}
+                        suggestions={listSuggestions(state, flag)}
+                        onUseSuggestion={confirmCell}
+                    />
+                )}
             </CellForm>
         </View>
     );

@@ -16,18 +16,19 @@ export default function SheetPhotos({ onClose }) {
         .map((position) => findCellRegion(table, position))
         .filter(Boolean);
     const pages = table.imagePaths.map((imagePath, pageIndex) => ({
-        pageIndex,
         imageUri: files.getImageUri(imagePath),
         flaggedBoxes: flaggedRegions
             .filter((region) => region.pageIndex === pageIndex)
             .map((region) => region.box),
     }));
-    const isCellSelected = selection !== null && selection.row !== null && selection.col !== null;
+    const { row = null, col = null } = selection ?? {};
+    const region = row === null ? null : findCellRegion(table, { row, col: col ?? 0 });
 
     return (
         <PhotoViewer
             pages={pages}
-            selectedRegion={isCellSelected ? findCellRegion(table, selection) : null}
+            selectedPageIndex={region?.pageIndex ?? 0}
+            selectedBox={region && col !== null ? region.box : null}
             onClose={onClose}
         />
     );

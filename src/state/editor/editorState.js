@@ -5,14 +5,16 @@
  * mode:       'grid' (no sheet is open), 'edit' (one cell), 'review' (Confirm goes on to the next
  *             flagged cell) or 'allReviewed'.
  * draftText:  the text in the cell editor's field once it has been changed, or null.
+ * lastMarkText: the text last entered for unread marks, or null.
  * rowRemoval: { row } after the edit that removed `row`, for the collapse animation, or null.
  */
 import { analyseTable, countFlags, findFlaggedCell, getFlag } from '../../sheet/analyseTable.js';
 import { commitEdit, createHistory, redoEdit, undoEdit } from '../../sheet/history.js';
-import { getColCount } from '../../sheet/table.js';
+import { getColCount, hasUnreadMarks } from '../../sheet/table.js';
 import { measureColumns } from './columnSizes.js';
 import { findChangedCell } from './findChangedCell.js';
 
+const CHECK_MARK = '✓';
 const ROW_REMOVAL_TYPES = ['rowDelete', 'rowMerge'];
 
 export function createEditorState(table, threshold) {
@@ -26,6 +28,7 @@ export function createEditorState(table, threshold) {
         selection: null,
         mode: 'grid',
         draftText: null,
+        lastMarkText: null,
         rowRemoval: null,
     };
 }
@@ -40,6 +43,18 @@ export function getSelectedCell(state) {
 
 export function hasDraft(state) {
     return state.draftText !== null && state.draftText !== getSelectedCell(state).text;
+}
+
+/**
+ * Lists the texts that one tap enters in the selected cell, whose flag is `flag`. Unread marks
+ * outside a column of numbers are often check marks, which a phone's keyboard lacks.
+ */
+export function listSuggestions(state, flag) {
+    if (flag.suggestion !== null) return [flag.suggestion];
+    const { isNumeric } = state.analysis.columns[state.selection.col];
+    if (isNumeric || !hasUnreadMarks(getSelectedCell(state))) return [];
+    const repeatableText = state.lastMarkText?.length === 1 ? state.lastMarkText : CHECK_MARK;
+    return [...new Set([CHECK_MARK, repeatableText])];
 }
 
 function setHistory(state, history) {
@@ -59,7 +74,8 @@ function setHistory(state, history) {
 function editSelectedCell(state, text) {
     const { row, col } = state.selection;
     const edit = { type: 'cellEdit', payload: { row, col, text } };
-    return { ...setHistory(state, commitEdit(state.history, edit)), draftText: null };
+    const lastMarkText = text && hasUnreadMarks(getSelectedCell(state)) ? text : state.lastMarkText;
+    return { ...setHistory(state, commitEdit(state.history, edit)), draftText: null, lastMarkText };
 }
 
 /** Every transition that leaves the cell starts here, so typed text is never dropped. */
@@ -124,6 +140,15 @@ function confirmCell(state, suggestion) {
         : { ...confirmed, mode: 'grid' };
 }
 
+/** The Return key: confirms, and outside a review goes on to the cell below, as a spreadsheet does. */
+function submitCell(state) {
+    const confirmed = confirmCell(state);
+    if (state.mode !== 'edit') return confirmed;
+    const { row, col } = state.selection;
+    const isLastRow = row === getTable(state).rows.length - 1;
+    return isLastRow ? confirmed : { ...confirmed, selection: { row: row + 1, col }, mode: 'edit' };
+}
+
 /** Applies a structural `edit` as one undo step, then selects `selection`. */
 function applyEdit(state, edit, selection) {
     const closed = select(state, selection);
@@ -151,6 +176,7 @@ export const editorTransitions = {
     setDraftText: (state, draftText) => (isCellEditorOpen(state) ? { ...state, draftText } : state),
     commitDraft,
     confirmCell,
+    submitCell,
     closeCellEditor: (state) => select(state, state.selection),
     applyEdit,
     undo: (state) => stepHistory(state, undoEdit),
