@@ -184,6 +184,20 @@ Nuts                 85            0.05`;
         expect(readPage(page)).toEqual(['Rent|$ 1,250.00', 'Water|$ 38.00']);
     });
 
+    test('gives an accounting currency symbol to the amount after it, not the nearer one', () => {
+        const page = `
+            General     $   40,108 $   81,730
+            Pensions    $   77,009 $    9,058`;
+        expect(readPage(page)).toEqual(['General|$ 40,108|$ 81,730', 'Pensions|$ 77,009|$ 9,058']);
+    });
+
+    test('keeps a currency symbol that follows its amount', () => {
+        const page = `
+            Rioja      6,50 €     24,00 €
+            Soave      5,50 €     21,00 €`;
+        expect(readPage(page)).toEqual(['Rioja|6,50 €|24,00 €', 'Soave|5,50 €|21,00 €']);
+    });
+
     test('reads dot leaders as the gap between two columns', () => {
         const page = `
             Tomato soup........4.50

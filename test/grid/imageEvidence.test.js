@@ -32,6 +32,18 @@ describe('ruling lines', () => {
         ]);
     });
 
+    test('join a tall header above a single row', () => {
+        const page = `
+            ------------------------------
+            Less           More
+            than 1         than 5
+            year           years
+            ------------------------------
+            12%            40%
+            ------------------------------`;
+        expect(readPhoto(page)).toEqual(['Less than 1 year|More than 5 years', '12%|40%']);
+    });
+
     test('separate lines that read as one wrapped cell', () => {
         const page = `
             Soup of the day,      4.50

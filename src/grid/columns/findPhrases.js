@@ -1,6 +1,11 @@
 import { findInterval } from '../findSeparators.js';
 import { clamp, getMedian } from '../statistics.js';
-import { estimateTextWidth, hasLetter, isQuantity } from '../text/textPatterns.js';
+import {
+    estimateTextWidth,
+    hasLetter,
+    isQuantity,
+    startsInLowerCase,
+} from '../text/textPatterns.js';
 
 /**
  * Adjacent words that are probably in one cell. `gapScores[index]` rates the gap before
@@ -14,6 +19,7 @@ const MAX_SPACE_WIDTH = 1.3;
 /** A gap that is this many digit widths wider than a space scores 0. */
 const NEUTRAL_EXCESS_WIDTH = 0.8;
 const LINE_BREAK_SCORE = 0.5;
+const LOWER_CASE_SCORE = -0.2;
 const SEPARATE_VALUES_SCORE = 1.1;
 /** A ruling line may lie this far inside a padded word box, in text heights. */
 const RULING_TOLERANCE = 0.4;
@@ -62,16 +68,15 @@ function hasRulingBetween(previous, word, rulingPositions) {
     return rulingPositions[findInterval(rulingPositions, start)] < end;
 }
 
-/** Tests whether `words[index]` is a bullet, or a currency symbol set apart from its amount. */
-function isPrefix(words, index, { digitWidth }) {
-    const { text, left } = words[index];
-    if (!CURRENCY_SYMBOL.test(text)) return BULLET.test(text) && hasLetter(words[index + 1].text);
-    const previous = words[index - 1];
-    const isSuffix =
+/** Tests whether `words[index]` is a currency symbol set apart from the amount after it. */
+function isCurrencyPrefix(words, index, spacing) {
+    const [previous, word, next] = [words[index - 1], words[index], words[index + 1]];
+    if (!CURRENCY_SYMBOL.test(word.text) || !next || !isQuantity(next.text)) return false;
+    const followsAmount =
         previous &&
-        left - previous.right < MAX_SPACE_WIDTH * digitWidth &&
-        isQuantity(previous.text);
-    return !isSuffix && isQuantity(words[index + 1].text);
+        isQuantity(previous.text) &&
+        word.left - previous.right < MAX_SPACE_WIDTH * spacing.digitWidth;
+    return !followsAmount || (index >= 2 && isCurrencyPrefix(words, index - 2, spacing));
 }
 
 /** Tests for two complete numbers, or a date and a word, as opposed to the parts of one value. */
@@ -93,12 +98,15 @@ function scoreGap(words, index, spacing, rulingPositions) {
     const isSameLine = previous.lineIndex === word.lineIndex;
     if (word.isRotated) return isSameLine ? -1 : 1;
     if (word.followsRuling || hasRulingBetween(previous, word, rulingPositions)) return 1;
-    if (isPrefix(words, index - 1, spacing)) return -1;
+    if (BULLET.test(previous.text) && hasLetter(word.text)) return -1;
+    if (isCurrencyPrefix(words, index - 1, spacing)) return -1;
+    if (isCurrencyPrefix(words, index, spacing) && isQuantity(previous.text)) return 1;
 
     const width = (word.left - previous.right) / spacing.digitWidth;
     let score = width - spacing.spaceWidth - NEUTRAL_EXCESS_WIDTH;
     if (!isSameLine && spacing.hasMultiWordLines) score += LINE_BREAK_SCORE;
     if (score < 1 && areSeparateValues(previous.text, word.text)) score += SEPARATE_VALUES_SCORE;
+    if (startsInLowerCase(word.text)) score += LOWER_CASE_SCORE;
     return clamp(score, -1, 1);
 }
 

@@ -14,8 +14,8 @@ import { isValuePair } from './findStackedPairs.js';
 const MIN_RULED_WIDTH_SHARE = 0.5;
 /** How far the table's top and bottom border can be from its text, in text heights. */
 const MAX_BORDER_DISTANCE = 3;
-/** A table is ruled throughout when it has enough bands, mostly of one row, and none dominates. */
-const MIN_BAND_COUNT = 3;
+/** A table is ruled throughout when it has bands mostly of one row, and no body band dominates. */
+const MIN_BAND_COUNT = 2;
 const MIN_SINGLE_ROW_SHARE = 0.7;
 const MAX_BAND_SIZE_SHARE = 0.55;
 /** This many text rows that each look like a record are not the lines of one row. */
@@ -64,7 +64,8 @@ function isRuledThroughout(enclosedBands) {
     return (
         enclosedBands.length >= MIN_BAND_COUNT &&
         getShare(enclosedBands, (band) => band.isSingleRow) >= MIN_SINGLE_ROW_SHARE &&
-        getMax(enclosedBands, getSize) <= MAX_BAND_SIZE_SHARE * getSum(enclosedBands, getSize)
+        getMax(enclosedBands.slice(1), getSize) <=
+            MAX_BAND_SIZE_SHARE * getSum(enclosedBands, getSize)
     );
 }
 
