@@ -24,8 +24,8 @@ function createGrid(cells, textAngle) {
 /**
  * Arranges recognised text in rows and columns; docs/grid-building.md explains the stages.
  *
- * A cell is `{ text, confidence, bbox }`, with `bbox` normalised in the image. An empty position has
- * null for both; a position with ink that the recogniser skipped has no text and confidence 0.
+ * A cell is `{ text, confidence, bbox }`, with `bbox` normalised in the image. An empty position
+ * has null for both; a position with ink that the recogniser skipped has no text and confidence 0.
  *
  * @param {object} input
  * @param {RecognisedLine[]} input.lines - In any order; `corners` and `words` are optional.

@@ -43,7 +43,7 @@ function continuesText(piece, previousPiece, column, isAlone) {
     return startsInLowerCase(piece.words[0].text) && (isAlone || column.holdsValues);
 }
 
-/** Returns the words of `phrase` by cell: one group if it spans columns, several if it joins cells. */
+/** Returns the words of `phrase` by cell: one group if it spans columns, else one per column. */
 function splitPhrase({ words, gapScores }, columns, separators, isAlone) {
     if (words.length === 1 || words[0].isRotated) return [words];
     const pieces = [];

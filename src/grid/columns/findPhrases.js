@@ -10,7 +10,8 @@ import {
 /**
  * Adjacent words that are probably in one cell. `gapScores[index]` rates the gap before
  * `words[index]`, from -1 (certainly within a cell) to 1 (certainly between cells).
- * @typedef {{words: PageWord[], gapScores: number[], left: number, right: number, y: number}} Phrase
+ * @typedef {{words: PageWord[], gapScores: number[], left: number, right: number,
+ *     y: number}} Phrase
  */
 
 /** In digit widths. */
@@ -18,6 +19,7 @@ const DEFAULT_SPACE_WIDTH = 0.7;
 const MAX_SPACE_WIDTH = 1.3;
 /** A gap that is this many digit widths wider than a space scores 0. */
 const NEUTRAL_EXCESS_WIDTH = 0.8;
+/** Added to a gap's score between recognised lines, before lower case and between two values. */
 const LINE_BREAK_SCORE = 0.5;
 const LOWER_CASE_SCORE = -0.2;
 const SEPARATE_VALUES_SCORE = 1.1;

@@ -41,8 +41,8 @@ function decideByStructure(pair) {
 }
 
 /**
- * Returns the pairs of one text row whose lower fragment continues the cell above it. The pairs that
- * the structure leaves open are decided together, so that a row is never half joined.
+ * Returns the pairs of one text row whose lower fragment continues the cell above it. The pairs
+ * that the structure leaves open are decided together, so that a row is never half joined.
  */
 function selectContinuations(pairs) {
     const decisions = pairs.map(decideByStructure);
