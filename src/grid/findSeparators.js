@@ -1,4 +1,4 @@
-import { getMax, getMin } from './statistics.js';
+import { getMax, getMin } from '../sheet/statistics.js';
 
 const BINS_PER_TEXT_HEIGHT = 10;
 const SCORE_TOLERANCE = 1e-6;

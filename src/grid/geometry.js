@@ -1,4 +1,4 @@
-import { clamp, getMax, getMin } from './statistics.js';
+import { clamp, getMax, getMin } from '../sheet/statistics.js';
 
 /**
  * A rectangle in image pixels, centred on (x, y), whose width runs along `angle` (radians,

@@ -1,4 +1,5 @@
 // Points and boxes are normalised to 0–1. Corners run clockwise from the top left.
+import { clamp } from '../sheet/statistics.js';
 
 export const FULL_IMAGE_CORNERS = [
     { x: 0, y: 0 },
@@ -9,13 +10,11 @@ export const FULL_IMAGE_CORNERS = [
 
 const MIN_CORNER_GAP = 0.04;
 
-const clampValue = (value, min, max) => Math.min(Math.max(value, min), max);
-
 /** Clamps one coordinate between the image's edge and the neighbouring corner on that axis. */
 function clampCoordinate(value, neighbourValue, edgeValue) {
     return edgeValue === 0
-        ? clampValue(value, 0, neighbourValue - MIN_CORNER_GAP)
-        : clampValue(value, neighbourValue + MIN_CORNER_GAP, 1);
+        ? clamp(value, 0, neighbourValue - MIN_CORNER_GAP)
+        : clamp(value, neighbourValue + MIN_CORNER_GAP, 1);
 }
 
 function isConvex(corners) {

@@ -1,3 +1,4 @@
+import { clamp } from '../../sheet/statistics.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/theme.js';
 
 export const MAX_MOUNTED_CELL_COUNT = 500;
@@ -21,8 +22,6 @@ const MAX_VISIBLE_COL_COUNT = 12;
 const TEXT_SLACK = 3;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-const clamp = (value, min, max) => Math.max(min, Math.min(value, max));
-
 /** Fits each column to its text, then stretches them all if they do not fill `bodyWidth`. */
 function getColumnWidths(columnSizes, fontSize, bodyWidth) {
     const widths = columnSizes.map(({ textWidth }) =>

@@ -1,5 +1,5 @@
 import { getBoundingBox } from '../geometry.js';
-import { getMin } from '../statistics.js';
+import { getMin } from '../../sheet/statistics.js';
 import { joinTexts } from '../text/textPatterns.js';
 
 export const EMPTY_GRID_CELL = Object.freeze({ text: '', confidence: null, bbox: null });

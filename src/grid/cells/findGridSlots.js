@@ -1,4 +1,4 @@
-import { getMax, getMedian, getMin, getShare } from '../statistics.js';
+import { getMax, getMedian, getMin, getShare } from '../../sheet/statistics.js';
 
 /**
  * The range that a row or a column takes up on the page. `index` is its index in the grid, or null

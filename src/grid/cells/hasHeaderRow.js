@@ -1,4 +1,4 @@
-import { getShare } from '../statistics.js';
+import { getShare } from '../../sheet/statistics.js';
 import { isValue, isYear } from '../text/textPatterns.js';
 
 const MIN_LABEL_SHARE = 0.75;

@@ -1,6 +1,6 @@
 import { findInterval } from '../findSeparators.js';
 import { getAlignmentError, getOverlap } from '../geometry.js';
-import { getMax, getMean, getMin } from '../statistics.js';
+import { getMax, getMean, getMin } from '../../sheet/statistics.js';
 import { joinWords } from '../text/joinWords.js';
 import { isValue, startsInLowerCase } from '../text/textPatterns.js';
 

@@ -1,5 +1,5 @@
 import { findInterval, findSeparators } from '../findSeparators.js';
-import { getMax, getMedian, getMin, getShare } from '../statistics.js';
+import { getMax, getMedian, getMin, getShare } from '../../sheet/statistics.js';
 import { joinWords } from '../text/joinWords.js';
 import { isQuantity, isValue, startsInLowerCase } from '../text/textPatterns.js';
 import { BOX_PADDING, collectColumnVotes } from './collectColumnVotes.js';

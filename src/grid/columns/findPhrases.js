@@ -1,5 +1,5 @@
 import { findInterval } from '../findSeparators.js';
-import { clamp, getMedian } from '../statistics.js';
+import { clamp, getMedian } from '../../sheet/statistics.js';
 import {
     estimateTextWidth,
     hasLetter,

@@ -1,4 +1,4 @@
-import { sampleEvenly } from '../statistics.js';
+import { sampleEvenly } from '../../sheet/statistics.js';
 import { getLineAxis } from './estimateTextAngle.js';
 
 /**

@@ -1,4 +1,4 @@
-import { getMax, getMean, getMin } from '../statistics.js';
+import { getMax, getMean, getMin } from '../../sheet/statistics.js';
 import { collectGuides } from './collectGuides.js';
 import { fitColumnOffset } from './fitColumnOffset.js';
 import { fitRowOffset } from './fitRowOffset.js';

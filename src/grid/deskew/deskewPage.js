@@ -1,6 +1,6 @@
 import { getCorners, isInsidePolygon, toNormalised, toPixels } from '../geometry.js';
 import { findRulingLines } from '../image/findRulingLines.js';
-import { getMax, getMean, getMedian, getMin } from '../statistics.js';
+import { getMax, getMean, getMedian, getMin } from '../../sheet/statistics.js';
 import { readLines } from '../text/readLines.js';
 import { splitWords } from '../text/splitWords.js';
 import { createPageTransform } from './createPageTransform.js';

@@ -1,5 +1,5 @@
 import { getAngleDifference, getAxisPoint, getDistance, QUARTER_TURN } from '../geometry.js';
-import { getMedian, getSum } from '../statistics.js';
+import { getMedian, getSum } from '../../sheet/statistics.js';
 import { searchTextAngle } from './searchTextAngle.js';
 
 /** The direction of a shorter line, in text heights, is too imprecise to use. */

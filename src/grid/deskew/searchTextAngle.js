@@ -1,4 +1,4 @@
-import { getMean } from '../statistics.js';
+import { getMean } from '../../sheet/statistics.js';
 
 const DEGREE = Math.PI / 180;
 const STEP = 0.5 * DEGREE;

@@ -1,4 +1,4 @@
-import { getQuantile } from '../statistics.js';
+import { getQuantile } from '../../sheet/statistics.js';
 
 const SAMPLE_COUNT = 1000;
 const SAMPLE_LENGTH = 8;

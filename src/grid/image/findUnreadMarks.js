@@ -1,4 +1,4 @@
-import { getMax, getMedian, getMin } from '../statistics.js';
+import { getMax, getMedian, getMin } from '../../sheet/statistics.js';
 import { estimateNoise } from './estimateNoise.js';
 import { findInkComponents } from './findInkComponents.js';
 import { findRulingLines } from './findRulingLines.js';

@@ -1,4 +1,4 @@
-import { getMax, getMin, getShare, getSum } from '../statistics.js';
+import { getMax, getMin, getShare, getSum } from '../../sheet/statistics.js';
 
 /** A speck has less ink than this, in square text heights at the contrast of the text. */
 const MIN_INK_AREA = 0.005;

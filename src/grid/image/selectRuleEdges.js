@@ -1,4 +1,4 @@
-import { clamp, getMedian } from '../statistics.js';
+import { clamp, getMedian } from '../../sheet/statistics.js';
 import { getPixelIndex, STRIP_WIDTH } from './scan.js';
 
 /** The least median contrast of a chain: in grey levels, and as a multiple of the noise. */

@@ -1,4 +1,4 @@
-import { getMedian, getMin, getQuantile, getShare } from '../statistics.js';
+import { getMedian, getMin, getQuantile, getShare } from '../../sheet/statistics.js';
 import { isYear } from '../text/textPatterns.js';
 import { findBands } from './findBands.js';
 import { findStackedPairs, isValuePair } from './findStackedPairs.js';

@@ -1,6 +1,6 @@
 import { findInterval } from '../findSeparators.js';
 import { getOverlap } from '../geometry.js';
-import { getMax, getShare, getSum } from '../statistics.js';
+import { getMax, getShare, getSum } from '../../sheet/statistics.js';
 import { startsInLowerCase } from '../text/textPatterns.js';
 import { isValuePair } from './findStackedPairs.js';
 

@@ -1,5 +1,5 @@
 import { getAlignmentError } from '../geometry.js';
-import { getMax, getMean } from '../statistics.js';
+import { getMax, getMean } from '../../sheet/statistics.js';
 import { isValuePair } from './findStackedPairs.js';
 import { isTight, scoreContinuation } from './scoreContinuation.js';
 

@@ -1,5 +1,5 @@
 import { getAlignmentError } from '../geometry.js';
-import { getSum } from '../statistics.js';
+import { getSum } from '../../sheet/statistics.js';
 import { startsInLowerCase } from '../text/textPatterns.js';
 
 /** Pitches, as shares of the row pitch, that are clearly smaller and larger than it. */

@@ -1,4 +1,4 @@
-import { getMean } from '../statistics.js';
+import { getMean } from '../../sheet/statistics.js';
 
 /** Lines whose centres differ by less than this many text heights are in the same text row. */
 const MAX_CENTRE_OFFSET = 0.5;

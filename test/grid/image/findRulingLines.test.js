@@ -1,5 +1,5 @@
 import { findRulingLines } from '../../../src/grid/image/findRulingLines.js';
-import { getMax, getMean, getMin } from '../../../src/grid/statistics.js';
+import { getMax, getMean, getMin } from '../../../src/sheet/statistics.js';
 import {
     COLUMN_EDGES,
     createHorizontalRule,
