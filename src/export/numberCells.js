@@ -1,5 +1,6 @@
 /** Decides which cells "Store numbers as numbers" converts. A doubtful cell stays text. */
 import { chooseDecimalSeparator, parseNumberCandidates, selectNumber } from '../sheet/numbers.js';
+import { countColumns } from './textRows.js';
 
 const MAX_EXCEL_DIGIT_COUNT = 15;
 const PERCENT_DIVISOR = 100;
@@ -57,7 +58,7 @@ function parseColumn(texts, ambiguousReading) {
 
 /** Returns the parseColumn results indexed by [col][row]. A header cell is a label: null. */
 function parseColumns(rows, { headerRow, ambiguousReading = 'text' }) {
-    const colCount = Math.max(0, ...rows.map((texts) => texts.length));
+    const colCount = countColumns(rows);
     const bodyRows = headerRow ? [[], ...rows.slice(1)] : rows;
     return Array.from({ length: colCount }, (_, col) => {
         const texts = bodyRows.map((rowTexts) => rowTexts[col]?.trim() ?? '');

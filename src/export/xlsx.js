@@ -2,6 +2,7 @@ import XLSX from 'xlsx/dist/xlsx.mini.min.js';
 
 import { fitColumnWidths } from './columnWidths.js';
 import { findNumberCells } from './numberCells.js';
+import { countColumns } from './textRows.js';
 import { removeNonCharacters } from './unicode.js';
 import { buildWorksheetName } from './worksheetName.js';
 
@@ -55,7 +56,7 @@ function createFilterName(worksheetName, range) {
 }
 
 function getRange(rows) {
-    const lastCol = Math.max(1, ...rows.map((texts) => texts.length)) - 1;
+    const lastCol = Math.max(1, countColumns(rows)) - 1;
     const lastRow = Math.max(1, rows.length) - 1;
     return XLSX.utils.encode_range({ s: { r: 0, c: 0 }, e: { r: lastRow, c: lastCol } });
 }
@@ -67,7 +68,7 @@ function getRange(rows) {
  */
 export function buildXlsx(
     rows,
-    { title, headerRow = false, storeNumbers = false, ambiguousReading },
+    { title = '', headerRow = false, storeNumbers = false, ambiguousReading } = {},
 ) {
     const worksheetName = buildWorksheetName(title);
     const range = getRange(rows);

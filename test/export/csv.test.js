@@ -45,3 +45,15 @@ test('writes an empty row of a one-column sheet as a quoted field', () => {
 test('puts the formula guard inside the quotes', () => {
     expect(readCsvRows(buildCsv([['=SUM(1,2)']], { delimiter: ',' }))).toEqual([["'=SUM(1,2)"]]);
 });
+
+test('gives every line as many fields as the longest row', () => {
+    expect(buildCsvBody([['a'], ['b', 'c'], []])).toBe('a,\r\nb,c\r\n,\r\n');
+});
+
+test('writes only the byte-order mark for no rows', () => {
+    expect(buildCsvBody([])).toBe('');
+});
+
+test('uses a comma when the options are omitted', () => {
+    expect(readCsvRows(buildCsv([['a', 'b']]))).toEqual([['a', 'b']]);
+});

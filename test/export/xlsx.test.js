@@ -50,6 +50,20 @@ test('writes an empty worksheet for no rows', async () => {
     expect(getValueRows(await exportWorksheet([]))).toEqual([]);
 });
 
+test('names the worksheet Sheet1 when the options are omitted', async () => {
+    expect((await readWorksheet(buildXlsx(ROWS))).name).toBe('Sheet1');
+});
+
+test('keeps every cell of rows that differ in length', async () => {
+    const worksheet = await exportWorksheet([['a'], [], ['b', '2']], { storeNumbers: true });
+
+    expect(getValueRows(worksheet)).toEqual([
+        ['a', ''],
+        ['', ''],
+        ['b', 2],
+    ]);
+});
+
 describe('filter', () => {
     test('covers the table when the first row is a header', async () => {
         expect((await exportWorksheet(ROWS, { headerRow: true })).autoFilter).toBe('A1:C3');
