@@ -1,5 +1,7 @@
 /** Positions along a row. A Span is { start, end }, in the coordinates of one page's image. */
 
+import { getMedian, getQuantile } from '../statistics.js';
+
 /** Leaves out titles and totals, which reach beyond their column. */
 const OUTLIER_SHARE = 0.15;
 
@@ -14,11 +16,6 @@ export const getSpanCentre = (span) => (span.start + span.end) / 2;
 
 export function getSpanOverlap(first, second) {
     return Math.min(first.end, second.end) - Math.max(first.start, second.start);
-}
-
-function getQuantile(values, fraction) {
-    const sortedValues = [...values].sort((first, second) => first - second);
-    return sortedValues[Math.round(fraction * (sortedValues.length - 1))];
 }
 
 /** Positions compare only within a page. Returns the page that has boxes in the most columns. */
@@ -64,7 +61,7 @@ export function measurePage(rows) {
             const { start, end } = getCellSpan(cell);
             return (end - start) / cell.text.length;
         });
-    return { getCellSpan, characterWidth: getQuantile(characterWidths, 0.5) || null };
+    return { getCellSpan, characterWidth: getMedian(characterWidths) || null };
 }
 
 /** Returns the Span that holds most of `cells`, or null when none of them is located. */

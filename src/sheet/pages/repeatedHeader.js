@@ -65,14 +65,24 @@ function findFirstFullRow(table) {
         .findIndex((cells) => listFilledCells(cells).length >= minCellCount);
 }
 
+/** Tells a header from a data row that only contains its labels: "Team A" below "Team". */
+function hasEqualLabel(tableLabels, pageLabels) {
+    const joinLabels = (labels) => labels.map(({ text }) => text).join('');
+    return (
+        tableLabels.some(({ text }) => pageLabels.some((label) => label.text === text)) ||
+        joinLabels(tableLabels) === joinLabels(pageLabels)
+    );
+}
+
 /** A header that resembles data must match in full, so that no data row is taken for it. */
 function findPageHeader(tableRows, tableHeaderIndex, pageRows) {
     const hasLabels = isLabelRow(tableRows, tableHeaderIndex);
     const tableLabels = listLabels(tableRows[tableHeaderIndex]);
     const matchCounts = pageRows.slice(0, MAX_TITLE_ROW_COUNT + 1).map((cells) => {
-        const { matchCount, share } = compareLabels(tableLabels, listLabels(cells));
+        const pageLabels = listLabels(cells);
+        const { matchCount, share } = compareLabels(tableLabels, pageLabels);
         const minShare = hasLabels && !hasDigitCell(cells) ? MIN_LABEL_SHARE : 1;
-        return share >= minShare ? matchCount : 0;
+        return share >= minShare && hasEqualLabel(tableLabels, pageLabels) ? matchCount : 0;
     });
     const bestCount = Math.max(...matchCounts);
     return bestCount > 0 ? matchCounts.indexOf(bestCount) : -1;

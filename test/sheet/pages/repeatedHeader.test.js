@@ -109,6 +109,15 @@ describe('a row that is not a repeated header is kept', () => {
         expect(getAddedTexts(table, createPage(textRows))).toEqual(textRows);
     });
 
+    test('when each of its cells contains the label above it', () => {
+        const table = createPage([
+            ['Team', 'Coach'],
+            ['Team A', 'Coach Amara'],
+        ]);
+        const textRows = [['Team B', 'Coach Jonas']];
+        expect(getAddedTexts(table, createPage(textRows))).toEqual(textRows);
+    });
+
     test('when it carries a balance directly below the header', () => {
         const createCarriedRow = (amount) => ['', 'Brought forward', '', '', amount];
         const table = createPage([HEADER, createCarriedRow('539.50'), ...FIRST_ROWS]);
