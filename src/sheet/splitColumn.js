@@ -1,4 +1,5 @@
 import { parseNumber } from './numbers.js';
+import { getShare } from './statistics.js';
 import { EMPTY_CELL } from './table.js';
 
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
@@ -13,6 +14,8 @@ const LEADING_DATE = new RegExp(`^(${DATE_FORMATS.join('|')})(?=\\s|$)`, 'i');
 const LEADING_NUMBER = /^[^\sA-Za-z\d]{0,2}\d(?:[\d.,'’]|\s(?=\d{3}(?!\d)))*(?=[\sA-Za-zµ°%]|$)/;
 /** "1 204 000,50 €" is the longest amount to look for. */
 const MAX_AMOUNT_WORD_COUNT = 4;
+/** A strategy suits a column if it splits this share of the texts that have two parts. */
+const MIN_SPLIT_SHARE = 0.5;
 
 const isNumber = (text) => parseNumber(text, null) !== null;
 
@@ -34,6 +37,14 @@ function splitAfterMatch(pattern, text) {
     return splitAt(text, pattern.exec(text)?.[0].length ?? 0);
 }
 
+function splitAfterDate(text) {
+    return splitAfterMatch(LEADING_DATE, text);
+}
+
+function splitAfterNumber(text) {
+    return splitAfterMatch(LEADING_NUMBER, text);
+}
+
 function splitTwoNumbers(text) {
     const parts = splitAtLastSpace(text);
     return parts.every(isNumber) ? parts : [text, ''];
@@ -52,32 +63,42 @@ function splitBeforeAmount(text) {
     return [text, ''];
 }
 
-/** Each function maps a text to [left, right], where a part may be empty. Earlier ones win ties. */
-const TYPED_STRATEGIES = [
-    { splitText: (text) => splitAfterMatch(LEADING_DATE, text), splitHeader: splitAtFirstSpace },
-    { splitText: splitTwoNumbers, splitHeader: splitAtLastSpace },
-    { splitText: splitBeforeAmount, splitHeader: splitAtLastSpace },
-    { splitText: (text) => splitAfterMatch(LEADING_NUMBER, text), splitHeader: splitAtFirstSpace },
-];
-const FIRST_WORD_STRATEGY = { splitText: splitAtFirstSpace, splitHeader: splitAtFirstSpace };
+/** Each function of a strategy maps a text to [left, right], where a part may be empty. */
+const STRATEGIES = {
+    leadingDate: { splitText: splitAfterDate, splitHeader: splitAtFirstSpace },
+    twoNumbers: { splitText: splitTwoNumbers, splitHeader: splitAtLastSpace },
+    trailingAmount: { splitText: splitBeforeAmount, splitHeader: splitAtLastSpace },
+    leadingNumber: { splitText: splitAfterNumber, splitHeader: splitAtFirstSpace },
+    firstWord: { splitText: splitAtFirstSpace, splitHeader: splitAtFirstSpace },
+};
 
 const hasBothParts = ([left, right]) => left !== '' && right !== '';
 
 /** Tests whether splitColumn can find two parts in `text`. */
 export function isSplittableText(text) {
-    return /\S\s+\S/.test(text) || hasBothParts(splitAfterMatch(LEADING_NUMBER, text.trim()));
+    return /\S\s+\S/.test(text) || hasBothParts(splitAfterNumber(text.trim()));
 }
 
-/** Returns the typed strategy that splits most texts, if it splits half of the splittable ones. */
+/** Returns the one of `strategies` that splits most `texts`, the earliest on a tie, or undefined. */
+function findBestStrategy(strategies, texts) {
+    const shares = strategies.map(({ splitText }) => getShare(texts.map(splitText), hasBothParts));
+    const bestShare = Math.max(...shares);
+    return bestShare >= MIN_SPLIT_SHARE ? strategies[shares.indexOf(bestShare)] : undefined;
+}
+
 function chooseStrategy(texts) {
+    const { leadingDate, twoNumbers, trailingAmount, leadingNumber, firstWord } = STRATEGIES;
     const splittableTexts = texts.filter(isSplittableText);
-    const counts = TYPED_STRATEGIES.map(
-        ({ splitText }) => splittableTexts.map(splitText).filter(hasBothParts).length,
+    const strategy = findBestStrategy(
+        [leadingDate, twoNumbers, trailingAmount, leadingNumber],
+        splittableTexts,
     );
-    const bestCount = Math.max(...counts);
-    return bestCount > 0 && bestCount >= splittableTexts.length / 2
-        ? TYPED_STRATEGIES[counts.indexOf(bestCount)]
-        : FIRST_WORD_STRATEGY;
+    // A bare integer often ends a name, as in "2 Pupil 1048", so a leading number outranks it.
+    const endsInBareInteger = (text) => /^\d*$/.test(splitBeforeAmount(text)[1]);
+    if (strategy === trailingAmount && splittableTexts.every(endsInBareInteger)) {
+        return findBestStrategy([leadingNumber], splittableTexts) ?? trailingAmount;
+    }
+    return strategy ?? firstWord;
 }
 
 /** Both parts keep the cell's box, since the position of a word inside it is not stored. */
