@@ -2,13 +2,17 @@
 
 export const OTHER_SEPARATOR = { '.': ',', ',': '.' };
 
+/** A longer text is no quantity, and could overflow a double or the precision of toFixed. */
+export const MAX_NUMBER_LENGTH = 40;
+
 const CURRENCY_SIGNS = '$¢£¥€₩₪₫₱₴₹₺₽฿';
 const CURRENCY_CODES =
     'USD|EUR|GBP|CHF|JPY|CNY|CAD|AUD|NZD|INR|SEK|NOK|DKK|PLN|CZK|HUF|BRL|MXN|ZAR|kr\\.?|zł|Kč|Rs\\.?';
 const CURRENCY = `(?:(?:US|AU|CA|NZ|HK|R)\\$|[${CURRENCY_SIGNS}]|${CURRENCY_CODES})`;
 const MINUS = '[-\\u2212\\u2013]';
 
-const AFFIXED_NUMBER = /^((?:kr\.|Rs\.|[^\d.,]){0,12})([.,]?\d(?:[\d.,'’\s]*\d)?)(\D*)$/;
+const AFFIXED_NUMBER =
+    /^((?:kr\.|Rs\.|[^\d.,]){0,12})([.,]?\d(?:[\d.,'’ \u00A0\u2009\u202F]*\d)?)(\D*)$/;
 const LEADING_AFFIX = new RegExp(
     `^([<>]=?|[≤≥~≈])?\\s*(\\(|\\+|${MINUS})?\\s*(${CURRENCY}\\s*)?(\\(|\\+|${MINUS})?\\s*$`,
 );
@@ -29,6 +33,7 @@ const NO_AFFIXES = {
     comparator: null,
 };
 
+/** Returns null for a positive number, and undefined if the two signs contradict each other. */
 function getNegativeStyle(leadingSign, trailingSign) {
     if (leadingSign === '(' || trailingSign === ')') {
         return leadingSign === '(' && trailingSign === ')' ? 'parentheses' : undefined;
@@ -87,7 +92,8 @@ function parseDigits(digitText, decimalSeparator, affixes) {
 
 /** Parses `text` with each decimal separator; returns null if it is a number with neither. */
 export function parseNumberCandidates(text) {
-    const match = AFFIXED_NUMBER.exec(text.trim());
+    const trimmedText = text.trim();
+    const match = trimmedText.length <= MAX_NUMBER_LENGTH && AFFIXED_NUMBER.exec(trimmedText);
     const affixes = match && parseAffixes(match[1], match[3]);
     if (!affixes) {
         return null;
@@ -97,7 +103,7 @@ export function parseNumberCandidates(text) {
     return withPoint || withComma ? { withPoint, withComma } : null;
 }
 
-/** Returns the decimal separator that most of the parseNumberCandidates results require. */
+/** Returns the separator that most of the parseNumberCandidates results require, or null. */
 export function chooseDecimalSeparator(candidatesList) {
     let pointMajority = 0;
     candidatesList.forEach((candidates) => {
@@ -122,11 +128,6 @@ export function selectNumber(candidates, decimalSeparator) {
     }
     const isAmbiguous = withPoint && withComma && withPoint !== withComma;
     return isAmbiguous ? { ...withPoint, isAmbiguous: true } : (withPoint ?? withComma);
-}
-
-/** Returns the decimal separator of a column's `texts`: '.', ',' or null if they do not show it. */
-export function detectDecimalSeparator(texts) {
-    return chooseDecimalSeparator(texts.map(parseNumberCandidates));
 }
 
 /**

@@ -31,6 +31,7 @@ test.each([
     ['a barcode', '4006381333931'],
     ['a phone number', '+420 601 123 456'],
     ['more digits than Excel stores', '1,234,567,890,123,456'],
+    ['two lines of digits', '1\n234'],
     ['a bound', '<0,05'],
     ['a date', '12.05.2024'],
     ['a time', '10:30'],

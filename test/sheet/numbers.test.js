@@ -1,7 +1,11 @@
 import * as fc from 'fast-check';
 
 import { formatNumber } from '../../src/sheet/formatNumber.js';
-import { detectDecimalSeparator, parseNumber } from '../../src/sheet/numbers.js';
+import {
+    chooseDecimalSeparator,
+    parseNumber,
+    parseNumberCandidates,
+} from '../../src/sheet/numbers.js';
 
 describe('parseNumber', () => {
     test.each([
@@ -72,6 +76,10 @@ describe('parseNumber', () => {
         expect(parseNumber('1,204', null).isAmbiguous).toBe(true);
     });
 
+    test('rejects a run of digits that is too long to be a quantity', () => {
+        expect(parseNumber(`0.${'1'.repeat(200)}`, '.')).toBeNull();
+    });
+
     test('reads a negative zero as zero', () => {
         expect(parseNumber('-0.00', '.').value).toBe(0);
     });
@@ -95,7 +103,7 @@ describe('parseNumber', () => {
     });
 });
 
-describe('detectDecimalSeparator', () => {
+describe('chooseDecimalSeparator', () => {
     test.each([
         [['1,204', '3.50'], '.'],
         [['1.204', '3,50'], ','],
@@ -105,6 +113,6 @@ describe('detectDecimalSeparator', () => {
         [['1,204', '950'], null],
         [['Price', '02.03.2026'], null],
     ])('decides on %j', (texts, expected) => {
-        expect(detectDecimalSeparator(texts)).toBe(expected);
+        expect(chooseDecimalSeparator(texts.map(parseNumberCandidates))).toBe(expected);
     });
 });

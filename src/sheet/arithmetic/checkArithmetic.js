@@ -1,5 +1,7 @@
 import { findBalanceMismatches } from './balances.js';
+import { resolveCrossings } from './crossings.js';
 import { findProductMismatches } from './products.js';
+import { findRateMismatches } from './rates.js';
 import { findRowSumMismatches, MAX_ADDEND_COUNT } from './rowSums.js';
 import { checkTotals, selectTotalMismatches } from './totals.js';
 
@@ -38,12 +40,16 @@ function computeIfChanged(previous, inputs, compute) {
 function checkColumn(column, addendColumns, labelledRows, previous) {
     const precedingColumns = addendColumns.slice(-MAX_OPERAND_DISTANCE);
     const { totalRows } = labelledRows;
+    const inputs = [...precedingColumns, ...totalRows];
     return {
-        products: computeIfChanged(previous?.products, precedingColumns, () =>
-            findProductMismatches(column, precedingColumns),
+        products: computeIfChanged(previous?.products, inputs, () =>
+            findProductMismatches(column, precedingColumns, totalRows),
         ),
-        balances: computeIfChanged(previous?.balances, [...precedingColumns, ...totalRows], () =>
+        balances: computeIfChanged(previous?.balances, inputs, () =>
             findBalanceMismatches(column, precedingColumns, totalRows),
+        ),
+        rates: computeIfChanged(previous?.rates, precedingColumns, () =>
+            findRateMismatches(column, precedingColumns),
         ),
         rowSums: computeIfChanged(previous?.rowSums, addendColumns, () =>
             findRowSumMismatches(column, addendColumns),
@@ -68,12 +74,13 @@ export function checkArithmetic(columns, previous) {
     });
     const totalChecks = checks.flatMap(({ totals }) => totals.result);
     return {
-        mismatches: [
+        mismatches: resolveCrossings([
             ...checks.flatMap(({ products }) => products.result),
             ...checks.flatMap(({ balances }) => balances.result),
+            ...checks.flatMap(({ rates }) => rates.result),
             ...checks.flatMap(({ rowSums }) => rowSums.result),
             ...selectTotalMismatches(totalChecks, labelledRows.certainTotalRows),
-        ],
+        ]),
         totalRows: labelledRows.certainTotalRows,
         checksByColumn: new Map(numericColumns.map((column, index) => [column, checks[index]])),
     };

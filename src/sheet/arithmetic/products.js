@@ -115,7 +115,7 @@ function explainUnreadCell(factors, amountColumn, column, row) {
 }
 
 /** Returns the mismatches of `amountColumn` if it is the product of two `precedingColumns`. */
-export function findProductMismatches(amountColumn, precedingColumns) {
+export function findProductMismatches(amountColumn, precedingColumns, totalRows) {
     const relation = findBestFactors(amountColumn, precedingColumns);
     if (!relation) {
         return [];
@@ -125,9 +125,14 @@ export function findProductMismatches(amountColumn, precedingColumns) {
     const adjustmentColumns = precedingColumns.filter((column) =>
         matchingRows.every((row) => !column.values[row]),
     );
+    // A total sums each column separately, and a free item has no amount whatever its price.
+    const isExempt = (row) =>
+        totalRows.includes(row) ||
+        amountColumn.values[row] === 0 ||
+        adjustmentColumns.some((column) => column.values[row]);
     return [
         ...failingRows
-            .filter((row) => !adjustmentColumns.some((column) => column.values[row]))
+            .filter((row) => !isExempt(row))
             .map((row) => explainFailure(factors, amountColumn, row)),
         ...[...factors, amountColumn].flatMap((column) =>
             column.unreadRows.flatMap((row) =>

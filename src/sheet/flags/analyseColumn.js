@@ -1,14 +1,16 @@
 import { findDecimalFaults, findLostSeparatorsAfterZero } from './decimalFaults.js';
 import { describeColumn } from './describeColumn.js';
-import { findJoinedNumbers, findNonNumberFaults } from './nonNumberFaults.js';
+import { findJoinedNumbers } from './joinedNumbers.js';
+import { findNonNumberFaults } from './nonNumberFaults.js';
 import { findShapeFaults } from './shapeFaults.js';
 import { findSpellingFaults } from './spellingFaults.js';
 import { findCurrencyFaults, findGramFaults } from './symbolFaults.js';
 
 /** The number rules see a value without its column's unit, so their suggestions lack it. */
-function appendUnit(tokens, { row, fault }) {
+function appendUnit(tokens, entry) {
+    const { row, fault } = entry;
     const suggestion = fault.suggestion && fault.suggestion + tokens[row].unitText;
-    return { row, fault: { ...fault, suggestion } };
+    return { ...entry, fault: { ...fault, suggestion } };
 }
 
 function findNumberFaults(column) {

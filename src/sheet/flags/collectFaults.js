@@ -22,11 +22,12 @@ function findExceptionalRows(columns) {
 }
 
 /** Returns a Map from row to the first fault that `column` shows in that row. */
-function indexColumnFaults(column, exceptionalRows, totalRows) {
+function indexColumnFaults(column, { exceptionalRows, totalRows, hasTrailingZeros }) {
     const faultsByRow = new Map();
-    column.faults.forEach(({ row, fault }) => {
+    column.faults.forEach(({ row, fault, needsTrailingZeros }) => {
         // A total is larger than its column and often round; the arithmetic judges its separator.
         const isExcused =
+            (needsTrailingZeros && !hasTrailingZeros) ||
             (fault.reason === 'lostSeparator' && totalRows.includes(row)) ||
             (PATTERN_REASONS.includes(fault.reason) && exceptionalRows.includes(row));
         if (!isExcused && !faultsByRow.has(row)) {
@@ -41,9 +42,13 @@ function indexColumnFaults(column, exceptionalRows, totalRows) {
  * confirming a cell never moves its flag to another cell.
  */
 export function collectFaults(columns, { mismatches, totalRows }) {
-    const exceptionalRows = findExceptionalRows(columns);
+    const context = {
+        exceptionalRows: findExceptionalRows(columns),
+        totalRows,
+        hasTrailingZeros: columns.some(({ format }) => format?.hasTrailingZeros),
+    };
     const faultsByColumn = new Map(
-        columns.map((column) => [column, indexColumnFaults(column, exceptionalRows, totalRows)]),
+        columns.map((column) => [column, indexColumnFaults(column, context)]),
     );
     const arithmeticFaults = new Set(mismatches.map(({ fault }) => fault));
     const getFault = ({ column, row }) => faultsByColumn.get(column).get(row);

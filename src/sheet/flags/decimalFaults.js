@@ -38,8 +38,11 @@ function createLostSeparatorFault(format, suggestion) {
     return { reason: 'lostSeparator', message, suggestion };
 }
 
-/** Finds "1865" among "7.40" and "12.00", but not a round "12" or a "100" that ends percentages. */
-function findLostSeparator(number, format, { median, upperBound, isUnanimous, isFixedPoint }) {
+/**
+ * Finds "1865" among "7.40" and "12.00". Returns { fault, needsTrailingZeros } or null. The second
+ * field marks "48" among "61.3" and "72.8", a fault only in a table that would print "48.0".
+ */
+function findLostSeparator(number, format, { median, upperBound, isUnanimous }) {
     const scale = 10 ** format.decimalCount;
     const magnitude = Math.abs(number.value);
     if (number.decimalCount > 0 || scale === 1 || magnitude < scale || number.comparator) {
@@ -47,12 +50,17 @@ function findLostSeparator(number, format, { median, upperBound, isUnanimous, is
     }
     const isCloserWhenRepaired = magnitude > median * Math.sqrt(scale);
     const isOutOfRange = magnitude > upperBound && isCloserWhenRepaired;
-    const isRound = scale === 10 && ROUND_VALUES.includes(magnitude);
+    const isRound = format.decimalCount === 1 && ROUND_VALUES.includes(magnitude);
     // The separator of a grouped integer such as "1,250" shows that no decimals were joined to it.
-    if (isRound || number.isGrouped || !(isOutOfRange || (isUnanimous && isFixedPoint))) {
+    if (isRound || number.isGrouped || !(isOutOfRange || isUnanimous)) {
         return null;
     }
-    return createLostSeparatorFault(format, rewriteNumber(number.value / scale, number, format));
+    const suggestion = rewriteNumber(number.value / scale, number, format);
+    return {
+        fault: createLostSeparatorFault(format, suggestion),
+        // Amounts of money always show their cents.
+        needsTrailingZeros: !isOutOfRange && format.decimalCount === 1,
+    };
 }
 
 /** Finds "068" in a column that has fractions, whatever their length, and so holds no codes. */
@@ -60,7 +68,7 @@ export function findLostSeparatorsAfterZero({ tokens, numbers, format }) {
     const rows = numbers.flatMap((number, row) =>
         number?.hasLeadingZero && number.decimalCount === 0 ? [row] : [],
     );
-    if (numbers.filter((number) => number?.decimalCount > 0).length <= rows.length) {
+    if (numbers.filter((number) => number?.decimalCount > 0).length < rows.length) {
         return [];
     }
     return rows.map((row) => {
@@ -88,16 +96,11 @@ export function findDecimalFaults({ tokens, numbers, format }) {
     const regularValues = {
         median: getMedian(magnitudes),
         upperBound: Math.max(...magnitudes) * (irregularRows.length > 1 ? MIXED_RANGE_FACTOR : 1),
-        // A column that prints "7.0" would not print "7"; amounts of money always show their cents.
-        isFixedPoint: format.decimalCount > 1 || magnitudes.some(Number.isInteger),
         isUnanimous: irregularRows.length === 1 && magnitudes.length >= MIN_UNANIMOUS_COUNT,
     };
-    return irregularRows
-        .map((row) => ({
-            row,
-            fault:
-                findSwappedSeparator(tokens[row], format) ??
-                findLostSeparator(numbers[row], format, regularValues),
-        }))
-        .filter(({ fault }) => fault);
+    return irregularRows.flatMap((row) => {
+        const fault = findSwappedSeparator(tokens[row], format);
+        const finding = fault ? { fault } : findLostSeparator(numbers[row], format, regularValues);
+        return finding ? [{ row, ...finding }] : [];
+    });
 }

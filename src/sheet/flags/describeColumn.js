@@ -66,7 +66,10 @@ function guessDecimalSeparator(numberTokens) {
     return isGroupedByPoint && marks.includes(undefined) ? ',' : '.';
 }
 
-/** Returns how the column writes its numbers, in the form that formatNumber takes. */
+/**
+ * Returns how the column writes its numbers, in the form that formatNumber takes.
+ * `hasTrailingZeros` is true if it prints a value such as "7.0".
+ */
 function describeFormat(tokens, numbers, decimalSeparator) {
     const parsedNumbers = numbers.filter(Boolean);
     const decimalCountMode = findMode(parsedNumbers.map((number) => number.decimalCount));
@@ -80,6 +83,9 @@ function describeFormat(tokens, numbers, decimalSeparator) {
         prefix: typicalNumber.prefix,
         suffix: typicalNumber.suffix,
         isPercent: typicalNumber.isPercent,
+        hasTrailingZeros: parsedNumbers.some(
+            ({ value, decimalCount }) => decimalCount === 1 && Number.isInteger(value),
+        ),
     };
 }
 

@@ -1,8 +1,9 @@
 /** Faults in the cells of a numeric column that do not hold one well-formed number. */
 
 import { formatNumber } from '../formatNumber.js';
-import { OTHER_SEPARATOR, parseNumber } from '../numbers.js';
+import { MAX_NUMBER_LENGTH, OTHER_SEPARATOR, parseNumber } from '../numbers.js';
 import { countOccurrences } from '../statistics.js';
+import { hasSeveralNumbers, SEVERAL_NUMBERS_FAULT } from './joinedNumbers.js';
 import { LETTERS } from './lookalikes.js';
 import { isValueToken } from './parseCellText.js';
 
@@ -10,6 +11,14 @@ const LETTER = new RegExp(`[${LETTERS}]`);
 /** A number followed by a footnote mark, a remark in brackets or a unit. */
 const ANNOTATED_NUMBER = /^(.*?\d%?)(?:\s*[*!†‡§¹²³]+|\s*\(.+\)|\s+[^\d\s.,]\D*|[A-Za-z]{2,}\.?)$/;
 const MARKED_NUMBER = /^[*†‡§]+(.+)$/;
+/** Correct values that the number parser does not read: "12,-", "1½", "3.1E+4" and "1.20/kg". */
+const UNPARSED_VALUES = [
+    /^\D{0,4}[\d.,'’ ]*\d[.,][-–—]{1,2}\D{0,4}$/,
+    /^\d+ ?[¼-¾⅐-⅞]$/,
+    /^-?\d(?:[.,]\d+)?e[-+]\d+$/i,
+    /^\D?[\d.,]+\/[a-z]{2,}$/,
+];
+const PENCE = /^\d\d?p$/;
 const RANGE_OR_RATIO = /\d\s?[-–—/:]\s?\d|\d\+$/;
 const DIGITS_AND_SEPARATORS = /^(\D*?)(\d[\d.,:;'’\s]*)(\D*)$/;
 /** Values that can stand among plain numbers on purpose: "A12", "12A" and the outline "1.2.1". */
@@ -20,13 +29,6 @@ const MAX_DIGIT_COUNT = 15;
 /** A notation that occurs this often in a column, and in this share of it, is intended. */
 const MIN_CONVENTION_COUNT = 2;
 const MIN_CONVENTION_SHARE = 0.1;
-/** A number that is this many times the largest other one is two numbers if it has a space. */
-const MIN_JOINED_NUMBER_RATIO = 100;
-const SEVERAL_NUMBERS_FAULT = {
-    reason: 'severalNumbers',
-    message: 'Two numbers in one cell',
-    suggestion: null,
-};
 
 function describeLookalike({ text, repairedText }) {
     const character = [...text].find((item, index) => item !== repairedText[index]);
@@ -57,14 +59,8 @@ function repairSeparators(text, format) {
     return parseNumber(repairedText, format.decimalSeparator) ? repairedText : null;
 }
 
-function hasSeveralNumbers(text) {
-    const words = text.split(/\s+/);
-    return (
-        words.length > 1 && words.every((word) => parseNumber(word, null)?.hasLeadingZero === false)
-    );
-}
-
-function isMostlyDigits(text) {
+/** Tests whether digits are at least half of the characters other than separators. */
+function isHalfDigits(text) {
     return text.replace(/\D/g, '').length * 2 >= text.replace(/[\s.,]/g, '').length;
 }
 
@@ -73,9 +69,30 @@ function isAnnotatedNumber(text) {
     return match !== null && parseNumber(match[1], null) !== null;
 }
 
-function findFault(token, format) {
+function isUnparsedValue(text, format) {
+    const isPence = format.prefix === '£' && PENCE.test(text);
+    return isPence || UNPARSED_VALUES.some((pattern) => pattern.test(text));
+}
+
+/** Rejects the repair of a letter that is a suffix: "1.10B" among "2.50", or "5B" among "1.2M". */
+function isPlausibleRepair({ repairedText, measure }, { tokens, numbers, format }) {
+    if (!measure) {
+        return true;
+    }
+    const decimalCount = parseNumber(repairedText, format.decimalSeparator)?.decimalCount ?? 0;
+    return (
+        tokens.every(({ unitText }) => unitText === '') &&
+        numbers.some((number) => number?.decimalCount >= decimalCount)
+    );
+}
+
+function findFault(token, column) {
     const { text, repairedText } = token;
-    if (repairedText) {
+    const { format } = column;
+    if (text.length > MAX_NUMBER_LENGTH || isUnparsedValue(text, format)) {
+        return null;
+    }
+    if (repairedText && isPlausibleRepair(token, column)) {
         const message = describeLookalike(token);
         return { reason: 'letterInNumber', message, suggestion: repairedText };
     }
@@ -90,7 +107,7 @@ function findFault(token, format) {
     if (hasSeveralNumbers(text)) {
         return SEVERAL_NUMBERS_FAULT;
     }
-    if (!isMostlyDigits(text) || RANGE_OR_RATIO.test(text)) {
+    if (!isHalfDigits(text) || RANGE_OR_RATIO.test(text)) {
         return null;
     }
     return LETTER.test(text)
@@ -118,7 +135,8 @@ function findConventions(texts, valueCount) {
 }
 
 /** Returns { row, fault } for each cell of a numeric `column` that looks like a misread number. */
-export function findNonNumberFaults({ tokens, numbers, format, firstValueRow }) {
+export function findNonNumberFaults(column) {
+    const { tokens, numbers, firstValueRow } = column;
     const rows = [];
     tokens.forEach((token, row) => {
         if (row >= firstValueRow && !numbers[row] && isValueToken(token)) {
@@ -131,23 +149,6 @@ export function findNonNumberFaults({ tokens, numbers, format, firstValueRow }) 
     );
     return rows
         .filter((row) => !conventions.includes(getNotation(tokens[row].text)))
-        .map((row) => ({ row, fault: findFault(tokens[row], format) }))
+        .map((row) => ({ row, fault: findFault(tokens[row], column) }))
         .filter(({ fault }) => fault);
-}
-
-/** Finds "120 340" among small numbers, where it parses as one number grouped by a space. */
-export function findJoinedNumbers({ tokens, numbers, format }) {
-    if (format.groupSeparator !== ' ') {
-        return [];
-    }
-    const groupedRows = numbers.flatMap((number, row) => (number?.isGrouped ? [row] : []));
-    const ungroupedValues = numbers
-        .filter((number) => number && !number.isGrouped)
-        .map(({ value }) => value);
-    const minJoinedValue = Math.max(...ungroupedValues) * MIN_JOINED_NUMBER_RATIO;
-    const isJoined = (row) =>
-        numbers[row].value > minJoinedValue && hasSeveralNumbers(tokens[row].text);
-    return groupedRows.length < ungroupedValues.length && groupedRows.every(isJoined)
-        ? groupedRows.map((row) => ({ row, fault: SEVERAL_NUMBERS_FAULT }))
-        : [];
 }

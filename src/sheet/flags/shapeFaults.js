@@ -1,7 +1,7 @@
 /** Faults in columns of codes, dates and times, whose values share one shape such as AA9999. */
 
 import { findSingleEdit } from '../findSingleEdit.js';
-import { countOccurrences, findMode } from '../statistics.js';
+import { countOccurrences, findMode, getMax, getMin } from '../statistics.js';
 import { areLookalikes, DIGIT_BY_LOOKALIKE } from './lookalikes.js';
 import { getTokenShape, isValueToken } from './parseCellText.js';
 
@@ -11,6 +11,8 @@ const MAX_DIFFERENCE_COUNT = 2;
 /** Shorter codes, such as shelves A1 and B12, vary in length on purpose. */
 const MIN_FIXED_LENGTH = 5;
 const MIN_FIXED_RUN_LENGTH = 4;
+/** Among this many codes of one length, another length is suspect whatever its value. */
+const MIN_CONCLUSIVE_COUNT = 20;
 const SEPARATOR = /[.,:;/\s-]/;
 
 /** Returns the character that `character` stands for where the shape has `symbol`, or null. */
@@ -42,16 +44,47 @@ function foldShape(shape) {
         .replace(/\s/g, '');
 }
 
-function findFault({ text, shape }, { regularShape, regularTexts, shapeCounts }) {
+/**
+ * Tests whether `text` differs in length only because it holds an unpadded number that is near the
+ * range of the others, as INV-998 is beside INV-1000 and INV-1003.
+ */
+function continuesRange(text, regularTexts) {
+    const listRuns = (code) => code.match(/\d+/g);
+    const runs = listRuns(text);
+    const regularRunLists = regularTexts.map(listRuns);
+    const index = runs.findIndex((run, i) => run.length !== regularRunLists[0][i]?.length);
+    if (index < 0 || runs.length !== regularRunLists[0].length) {
+        return false;
+    }
+    const regularRuns = regularRunLists.map((runList) => runList[index]);
+    const min = getMin(regularRuns, Number);
+    const max = getMax(regularRuns, Number);
+    const value = Number(runs[index]);
+    const isPadded = [runs[index], ...regularRuns].some((run) => run.startsWith('0'));
+    return !isPadded && Math.max(min - value, value - max) <= max - min;
+}
+
+/** Tests whether a character was lost from `text` or added to it. */
+function hasWrongLength({ text, shape }, { regularShape, regularTexts, shapeCounts }) {
+    // A second length that recurs belongs to the column, as with SK-683 beside SK-5448.
+    const isOneOff = shapeCounts.get(shape) === 1 && findSingleEdit(shape, regularShape) >= 0;
+    return (
+        isOneOff &&
+        regularShape.length >= MIN_FIXED_LENGTH &&
+        (regularTexts.length >= MIN_CONCLUSIVE_COUNT || !continuesRange(text, regularTexts))
+    );
+}
+
+function findFault(entry, pattern) {
+    const { text, shape } = entry;
+    const { regularShape, regularTexts } = pattern;
     if (foldShape(shape) === foldShape(regularShape)) {
         return null;
     }
     const message = `Not in the same form as the others, such as ${regularTexts[0]}`;
     const fault = { reason: 'wrongShape', message, suggestion: null };
     if (shape.length !== regularShape.length) {
-        // A second length that recurs belongs to the column, as with SK-683 beside SK-5448.
-        const isOneOff = shapeCounts.get(shape) === 1 && findSingleEdit(shape, regularShape) >= 0;
-        return isOneOff && regularShape.length >= MIN_FIXED_LENGTH ? fault : null;
+        return hasWrongLength(entry, pattern) ? fault : null;
     }
     const indices = shape
         .split('')

@@ -23,7 +23,9 @@ function isMisspelling(text, repeatedText) {
         return false;
     }
     if (text.length === repeatedText.length && areLookalikes(text[index], repeatedText[index])) {
-        return true;
+        // In a code or a one-letter word, another letter is another value: "Type O", "Type D".
+        const hasDigit = /\d/.test(text[index] + repeatedText[index]);
+        return hasDigit || /[A-Za-z]{2}/.test(getWordAt(repeatedText, index));
     }
     // A difference at the very end is a plural or a numbered variant.
     const isAtEnd = index === Math.max(text.length, repeatedText.length) - 1;

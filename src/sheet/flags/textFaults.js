@@ -4,11 +4,17 @@ const BRACKET = /[()[\]{}]/g;
 const OPENING_BY_CLOSING = { ')': '(', ']': '[', '}': '{' };
 /** "1) Apples" and the footnote mark in "Sales 2)" close a bracket on purpose. */
 const LIST_MARKER = /(^|\s)(?:\d\d?|[a-z]|\*+)\)/g;
+/** A half-open interval, such as "[10, 20)", mixes its brackets on purpose. */
+const INTERVAL = /^[[(][-\d.,]{1,12}[,;] ?[-\d.,]{1,12}[\])]$/;
+/** A 5 needs more letters around it than a 0 or a 1, since "Cat5e" and "A5size" are real. */
 const DIGIT_IN_WORD =
-    /[A-Za-z][a-z][015][a-z]|[A-Za-z][015][a-z]{2}|[a-z]{3}0(?![\d.,])|\b0[a-z]{4}/;
+    /[A-Za-z][a-z][01][a-z]|[A-Za-z][01][a-z]{2}|[a-z]5[a-z]{2}|[a-z]{3}0(?![\d.,])|\b0[a-z]{4}/;
 const LETTER_BY_DIGIT = { 0: 'o', 1: 'l', 5: 's' };
-/** No common word starts with an l and one of these consonants, but many start with an I. */
-const L_FOR_CAPITAL_I = /(^|[\s(])l(?=[cdfgmnprstv][a-z]{2})/;
+/**
+ * No common word starts with an l and one of these consonants, but many start with an I.
+ * "ltr" and "ltd" are abbreviations.
+ */
+const L_FOR_CAPITAL_I = /(^|[\s(])l(?!t[dr])(?=[cdfgmnprstv][a-z]{2})/;
 const ADDRESS = /@|:\/\/|www\./;
 
 function hasUnbalancedBrackets(text) {
@@ -22,10 +28,13 @@ function hasUnbalancedBrackets(text) {
 }
 
 function findBracketFault(text) {
-    if (!hasUnbalancedBrackets(text) || !hasUnbalancedBrackets(text.replace(LIST_MARKER, '$1'))) {
-        return null;
-    }
-    return { reason: 'unbalancedBracket', message: 'A bracket has no partner', suggestion: null };
+    const isFault =
+        hasUnbalancedBrackets(text) &&
+        hasUnbalancedBrackets(text.replace(LIST_MARKER, '$1')) &&
+        !INTERVAL.test(text);
+    return isFault
+        ? { reason: 'unbalancedBracket', message: 'A bracket has no partner', suggestion: null }
+        : null;
 }
 
 function findDigitInWord(text) {

@@ -63,3 +63,11 @@ test('a row with a discount is not checked', () => {
 test('small numbers that multiply by coincidence are not checked', () => {
     expect(findFlags(buildTable(['A | B | C', '2 | 2 | 4', '2 | 3 | 6', '3 | 3 | 5']))).toEqual([]);
 });
+
+test('a total of quantities, prices and amounts is not checked as a product', () => {
+    expect(findInvoiceFlags('Total | 22 | 36.85 | 169.05')).toEqual([]);
+});
+
+test('a free item is not flagged', () => {
+    expect(findInvoiceFlags('Sample | 1 | 2.10 | 0.00')).toEqual([]);
+});

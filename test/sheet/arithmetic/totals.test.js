@@ -10,6 +10,8 @@ test.each([
     ['a total that is rounded to a whole number', ['Total | 64']],
     ['a subtotal, tax and a total', ['Subtotal | 63.60', 'VAT | 12.72', 'Total due | 76.32']],
     ['an unsigned discount', ['Subtotal | 63.60', 'Discount | 5.00', 'Total | 58.60']],
+    ['a named discount', ['Subtotal | 63.60', '10% discount | 6.36', 'Total | 57.24']],
+    ['an unsigned credit', ['Subtotal | 63.60', 'Credit | 5.00', 'Total | 58.60']],
     ['tax that is included', ['Subtotal | 63.60', 'VAT included | 10.60', 'Total | 63.60']],
     ['payment after the total', ['Total | 63.60', 'Cash | 70.00', 'Change | 6.40']],
     [

@@ -18,6 +18,9 @@ test.each([
     ['I2B', COUNTS, 'letterInNumber', '128'],
     ['O', COUNTS, 'letterInNumber', '0'],
     ['1x5', COUNTS, 'letterInNumber', null],
+    ['1.10B', PRICES, 'letterInNumber', null],
+    ['5B', ['1.2M', '3.4M', '7.1M'], 'letterInNumber', null],
+    ['05', ['200', '1.5', '50'], 'lostSeparator', '0.5'],
     ['C0,05', COMMA_PRICES, 'letterInNumber', '<0,05'],
     ['S5.00', ['$4.00', '$12.50'], 'letterInNumber', '$5.00'],
     ['1O.5 g', WEIGHTS, 'letterInNumber', '10.5 g'],
@@ -50,6 +53,14 @@ test.each([
     ['a word in the position of a value', [...COUNTS, 'sold out']],
     ['footnote marks', [...COUNTS, '45*', '*12', '7!', '107 (1)']],
     ['a value with a unit', [...COUNTS, '12 boxes']],
+    ['whole prices with a dash', ['12,50', '3,20', '7,90', '120,-']],
+    ['fractions', [...COUNTS, '1½']],
+    ['an exponent', ['0.5', '0.25', '0.7', '3.1E+4']],
+    ['a price per unit', [...PRICES, '1.20/kg']],
+    ['pence among pounds', [...POUNDS, '85p']],
+    ['one amount grouped by a space', ['3,50', '2,10', '7,25', '1 204,50']],
+    ['one count grouped by a space', ['12', '8', '15', '2 500']],
+    ['a long note that starts with a number', [...COUNTS, `1${' '.repeat(1990)}x1x`]],
     ['a range', [...COUNTS, '10-12']],
     ['house numbers with letters', [...COUNTS, '12A', '12B']],
     ['outline numbers', ['1', '1.1', '1.1.1', '1.1.2', '1.2', '2']],
@@ -62,6 +73,19 @@ test.each([
     ['several currencies', [...POUNDS, '$4.00', '€2.10']],
 ])('a column with %s has no flags', (_, texts) => {
     expect(findFlags(buildColumn(texts))).toEqual([]);
+});
+
+describe('an integer among values with one decimal', () => {
+    const VALUES = ['61.3', '72.8', '44.1', '9.7', '15.2', '48'];
+
+    test('is flagged when another column prints a trailing zero', () => {
+        const lines = VALUES.map((text) => `${text} | 7.0`);
+        expect(findFlags(buildTable(['A | B', ...lines]))).toMatchObject([{ suggestion: '4.8' }]);
+    });
+
+    test('is not flagged when no column prints one', () => {
+        expect(findFlags(buildColumn(VALUES))).toEqual([]);
+    });
 });
 
 describe('rows that are not data', () => {

@@ -30,6 +30,11 @@ test.each([
         'codes of two lengths',
         ['SK-5448', 'SK-8418', 'SK-2634', 'SK-1497', 'SK-3692', 'SK-683', 'SK-556'],
     ],
+    ['serial numbers that gain a digit', ['INV-998', 'INV-1000', 'INV-1001', 'INV-1003']],
+    ['one shorter unpadded code', ['1223-70-8', '7440-43-9', '7439-92-1', '271-13-2']],
+    ['half-open intervals', ['[0, 10)', '(10, 20]']],
+    ['abbreviations that start with an l', ['5 ltrs', 'Silva ltda']],
+    ['one-letter variants that look alike', ['Type D', 'Type D', 'Type D', 'Type O']],
     ['dates without leading zeros', ['10/3/2026', '12/3/2026', '25/3/2026', '9/3/2026']],
     ['age bands', ['20-29', '30-39', '40-49', '80 +']],
     ['counts with shares', ['1269 (19.9%)', '3212 (50.6%)', '1168 (18.4%)', '705 (11.1%)']],
@@ -39,7 +44,7 @@ test.each([
     ['list markers', ['1) Apples', 'b) Pears']],
     [
         'digits that belong in names',
-        ['Vitamin B12', 'H2O', '7-Eleven', '10mm bolt', 'jo5eph@example.com'],
+        ['Vitamin B12', 'H2O', '7-Eleven', 'Cat5e', '10mm bolt', 'jo5eph@example.com'],
     ],
 ])('a column with %s has no flags', (_, texts) => {
     expect(findFlags(buildColumn(texts))).toEqual([]);
