@@ -2,8 +2,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import Button from './src/components/Button.js';
 import ErrorBoundary from './src/components/ErrorBoundary.js';
-import ErrorView from './src/components/ErrorView.js';
+import MessageScreen from './src/components/MessageScreen.js';
 import Navigator from './src/screens/Navigator.js';
 import { LibraryContext } from './src/state/LibraryContext.js';
 import { ServicesContext } from './src/state/ServicesContext.js';
@@ -27,11 +28,9 @@ export default function App({ services }) {
         <GestureHandlerRootView>
             <StatusBar style="light" />
             {launch.status === 'failed' ? (
-                <ErrorView
-                    {...describeError(launch.error)}
-                    actionLabel="Try again"
-                    onAction={launch.retry}
-                />
+                <MessageScreen {...describeError(launch.error)}>
+                    <Button label="Try again" onPress={launch.retry} />
+                </MessageScreen>
             ) : (
                 <ServicesContext value={services}>
                     <SettingsContext value={launch.settingsRepository}>

@@ -9,13 +9,14 @@ export const SWITCHES = {
     },
     recogniser: {
         label: 'Recogniser',
-        values: { working: 'Working', slow: 'Slow', failing: 'Failing' },
+        values: { working: 'Working', slow: 'Slow', failing: 'Failing', oversized: '203 rows' },
     },
     disk: { label: 'Disk', values: { free: 'Free', full: 'Full', unreadable: 'Unreadable' } },
     shareSheet: {
         label: 'Share sheet',
         values: { download: 'Download', cancel: 'Cancel', failing: 'Failing' },
     },
+    settingsTab: { label: 'Settings tab', values: { working: 'Working', crashing: 'Crashing' } },
     keyboard: { label: 'Keyboard', values: { off: 'Hidden', on: 'Drawn' } },
 };
 

@@ -94,3 +94,8 @@ export async function scrollGridToEnd(page) {
         });
     }
 }
+
+/** Shares a sample photo to the running app, as a click in the desktop panel does. */
+export function shareSample(page, sampleId) {
+    return page.evaluate((share) => window.postMessage({ share }, location.origin), sampleId);
+}

@@ -15,7 +15,7 @@ const USAGE =
 const STEP_TIMEOUT_MS = 30_000;
 const ANIMATION_SETTLE_MS = 900;
 
-/** Each state maps its name to { parameters?, reach(page) }. */
+/** Each state maps its name to { parameters?, runSteps(page) }. */
 const STATES = { ...LIBRARY_STATES, ...SCAN_STATES, ...EDITOR_STATES, ...EXPORT_STATES };
 
 function parseOptions() {
@@ -46,11 +46,11 @@ function parseOptions() {
 
 async function captureState({ browser, url }, options, stateName, colorScheme) {
     const { outputDirectory, contextOptions } = options;
-    const { parameters, reach } = STATES[stateName];
+    const { parameters, runSteps } = STATES[stateName];
     const page = await openPreview(browser, url, { parameters, colorScheme, ...contextOptions });
     try {
         page.setDefaultTimeout(STEP_TIMEOUT_MS);
-        await reach(page);
+        await runSteps(page);
         await page.waitForTimeout(ANIMATION_SETTLE_MS);
         const outputPath = path.join(outputDirectory, `${stateName}.${colorScheme}.png`);
         await page.screenshot({ path: outputPath, caret: 'initial' });

@@ -5,21 +5,25 @@ import {
     getScanCard,
     scrollGridToEnd,
 } from '../browser/actions.js';
-import { defineState, expectText, openSheet, pressButton } from './defineState.js';
-
-const LIBRARY = { seed: 'library' };
-const TYPING = { ...LIBRARY, keyboard: 'on' };
-const LONG_TEXT = { seed: 'long-text' };
+import {
+    defineState,
+    expectText,
+    LIBRARY,
+    LIBRARY_WITH_KEYBOARD,
+    LONG_TEXT,
+    openSheet,
+    pressButton,
+} from './defineState.js';
 
 const openPrices = openSheet('Supplier prices');
 const openStatement = openSheet('March statement');
-const nextFlagged = pressButton('Next flagged');
+const openNextFlagged = pressButton('Next flagged');
 const closeCellEditor = pressButton('Close cell editor');
 const pressCell = (address) => (page) => getCell(page, address).click();
 const addPage = (sampleId) => (page) => addSamplePage(page, sampleId);
 const changeCell = (page) => editCell(page, 'A2', 'Spelt flour');
 const reviewPrices = [
-    nextFlagged,
+    openNextFlagged,
     pressButton('Use 20'),
     pressButton('Use 1.20'),
     pressButton('Confirm'),
@@ -59,7 +63,7 @@ export const EDITOR_STATES = {
         closeCellEditor,
         pressButton('Merge'),
     ),
-    'editor-rename': defineState(TYPING, openPrices, pressButton(/^Rename/)),
+    'editor-rename': defineState(LIBRARY_WITH_KEYBOARD, openPrices, pressButton(/^Rename/)),
     'editor-save-failed': defineState(
         { ...LIBRARY, disk: 'full' },
         openPrices,
@@ -73,12 +77,26 @@ export const EDITOR_STATES = {
         pressButton('Back'),
         expectText('Keep editing'),
     ),
-    'cell-suggestion': defineState(TYPING, openPrices, nextFlagged),
-    'cell-unread-marks': defineState(TYPING, openStatement, nextFlagged),
-    'cell-arithmetic': defineState(TYPING, openStatement, nextFlagged, pressButton(/^Next /)),
+    'cell-suggestion': defineState(LIBRARY_WITH_KEYBOARD, openPrices, openNextFlagged),
+    'cell-unread-marks': defineState(LIBRARY_WITH_KEYBOARD, openStatement, openNextFlagged),
+    'cell-arithmetic': defineState(
+        LIBRARY_WITH_KEYBOARD,
+        openStatement,
+        openNextFlagged,
+        pressButton(/^Next /),
+    ),
     'cell-long-text': defineState({ ...LONG_TEXT, keyboard: 'on' }, openPrices, pressCell('A3')),
-    'cell-no-photo': defineState(TYPING, openSheet('Bus timetable'), pressCell('B3')),
-    'review-complete': defineState(TYPING, openPrices, ...reviewPrices, expectText('Done')),
+    'cell-no-photo': defineState(
+        LIBRARY_WITH_KEYBOARD,
+        openSheet('Bus timetable'),
+        pressCell('B3'),
+    ),
+    'review-complete': defineState(
+        LIBRARY_WITH_KEYBOARD,
+        openPrices,
+        ...reviewPrices,
+        expectText('Done'),
+    ),
     'review-closed': defineState(LIBRARY, openPrices, ...reviewPrices, pressButton('Done')),
     photo: defineState(LIBRARY, openPrices, pressCell('A5'), closeCellEditor, pressButton('Photo')),
     'photo-pages': defineState(

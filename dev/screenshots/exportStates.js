@@ -1,12 +1,19 @@
 import { editCell, getControl } from '../browser/actions.js';
-import { defineState, expectText, openSheet, pressButton } from './defineState.js';
-
-const LIBRARY = { seed: 'library' };
+import {
+    defineState,
+    expectText,
+    LIBRARY,
+    LONG_TEXT,
+    openSheet,
+    pressButton,
+    pressRadio,
+    pressSwitch,
+} from './defineState.js';
 
 const exportPrices = [openSheet('Supplier prices'), pressButton('Export')];
 const exportStock = [openSheet('Stock count'), pressButton('Export')];
-const chooseCsv = pressButton('CSV', 'radio');
-const share = pressButton('Share');
+const chooseCsv = pressRadio('CSV');
+const shareTable = pressButton('Share');
 const focusFileName = (page) => getControl(page, 'File name', 'textbox').click();
 
 export const EXPORT_STATES = {
@@ -14,24 +21,29 @@ export const EXPORT_STATES = {
     'export-xlsx-numbers': defineState(
         LIBRARY,
         ...exportPrices,
-        pressButton('Store numbers as numbers', 'switch'),
+        pressSwitch('Store numbers as numbers'),
     ),
     'export-xlsx-ambiguous': defineState(
         LIBRARY,
         openSheet('Stock count'),
         (page) => editCell(page, 'C2', '1,240'),
         pressButton('Export'),
-        pressButton('Store numbers as numbers', 'switch'),
+        pressSwitch('Store numbers as numbers'),
         expectText('Thousands'),
     ),
     'export-csv': defineState(LIBRARY, ...exportStock, chooseCsv),
     'export-csv-altered-values': defineState(LIBRARY, ...exportPrices, chooseCsv),
     'export-file-name': defineState(
-        { seed: 'long-text', keyboard: 'on' },
+        { ...LONG_TEXT, keyboard: 'on' },
         ...exportPrices,
         focusFileName,
     ),
-    'export-unreviewed': defineState(LIBRARY, ...exportPrices, share, expectText('not reviewed')),
+    'export-unreviewed': defineState(
+        LIBRARY,
+        ...exportPrices,
+        shareTable,
+        expectText('not reviewed'),
+    ),
     'export-copied': defineState(
         LIBRARY,
         ...exportStock,
@@ -41,13 +53,13 @@ export const EXPORT_STATES = {
     'export-disk-full': defineState(
         { ...LIBRARY, disk: 'full' },
         ...exportStock,
-        share,
+        shareTable,
         expectText(/Not enough space|Couldn’t create/),
     ),
     'export-share-failed': defineState(
         { ...LIBRARY, shareSheet: 'failing' },
         ...exportStock,
-        share,
+        shareTable,
         expectText('Couldn’t share'),
     ),
 };

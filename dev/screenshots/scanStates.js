@@ -1,5 +1,5 @@
 import { dragBy, getCentre, pressControl, startDrag, waitForEditor } from '../browser/actions.js';
-import { defineState, expectText, pressButton } from './defineState.js';
+import { defineState, expectText, LIBRARY, pressButton } from './defineState.js';
 
 const PHOTO = { share: 'supplier-prices' };
 
@@ -11,12 +11,12 @@ const TABLE_CORNERS = {
     'Top left': { x: 0.1, y: 0.225 },
 };
 
-const newScan = pressButton('New scan');
+const startScan = pressButton('New scan');
 const readTable = pressButton('Read table');
 const getHandle = (page, cornerName) => page.getByLabel(`${cornerName} corner`);
 const waitForCrop = (page) => getHandle(page, 'Top left').hover();
 
-/** Drags each crop handle to the table, and keeps hold of the last one. */
+/** Drags each crop handle to the table, and does not release the last one. */
 async function dragCornersToTable(page) {
     const topLeft = await getCentre(getHandle(page, 'Top left'));
     const bottomRight = await getCentre(getHandle(page, 'Bottom right'));
@@ -43,17 +43,17 @@ async function pickDamagedImage(page) {
 }
 
 export const SCAN_STATES = {
-    source: defineState({ seed: 'library' }, newScan, expectText('Take photo')),
+    source: defineState(LIBRARY, startScan, expectText('Take photo')),
     'source-camera-denied': defineState(
-        { seed: 'library', camera: 'denied' },
-        newScan,
+        { ...LIBRARY, camera: 'denied' },
+        startScan,
         pressButton('Take photo'),
         expectText('Open Settings'),
     ),
-    camera: defineState({}, newScan, pressButton('Take photo'), expectText('Torch')),
+    camera: defineState({}, startScan, pressButton('Take photo'), expectText('Torch')),
     'camera-missing': defineState(
         { camera: 'none' },
-        newScan,
+        startScan,
         pressButton('Take photo'),
         expectText('No camera available'),
     ),
@@ -63,7 +63,7 @@ export const SCAN_STATES = {
     'crop-rotated': defineState(PHOTO, waitForCrop, pressButton('Rotate')),
     'crop-unreadable': defineState(
         {},
-        newScan,
+        startScan,
         pressButton('Choose photo'),
         pickDamagedImage,
         expectText('Try another photo'),
@@ -96,6 +96,11 @@ export const SCAN_STATES = {
         pressButton('Rotate'),
         readTable,
         expectText('hard to read'),
+    ),
+    'result-rows-dropped': defineState(
+        { ...PHOTO, recogniser: 'oversized' },
+        readTable,
+        expectText('rows left out'),
     ),
     'result-one-column': defineState({ share: 'shopping-list' }, readTable, waitForEditor),
 };

@@ -24,6 +24,16 @@ const KEY_VALUE_STORES = {
     unreadable: { ...keyValueStore, getAllKeys: rejectRead },
 };
 
+function throwRenderError() {
+    throw new Error('Simulated render error.');
+}
+
+/** The `system` service for each value of the `settingsTab` switch. The tab renders the version. */
+const SYSTEM_SERVICES = {
+    working: system,
+    crashing: { ...system, getAppVersion: throwRenderError },
+};
+
 async function openSettings() {
     window.alert('On a phone, this opens the system settings of Gridlift.');
 }
@@ -38,7 +48,7 @@ export function createServices({ switches, files }) {
         files: isDiskFull ? { ...files, saveImage: rejectWrite, writeExport: rejectWrite } : files,
         keyValueStore: KEY_VALUE_STORES[switches.disk],
         images: createBrowserImages(files),
-        system: { ...system, openSettings },
+        system: { ...SYSTEM_SERVICES[switches.settingsTab], openSettings },
         picker,
         incomingShare,
         clipboard,

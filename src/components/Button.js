@@ -10,7 +10,6 @@ const VARIANTS = {
     surface: { background: 'surface', content: 'primary' },
     accent: { background: 'accent', content: 'onAccent' },
     danger: { background: 'danger', content: 'onDanger' },
-    flag: { background: 'flagFill', content: 'flagText' },
 };
 
 /** `isBusy` shows a spinner instead of `icon` and ignores presses. */

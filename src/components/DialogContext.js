@@ -1,43 +1,43 @@
-import { createContext, useCallback, useContext, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ChoiceDialog from './ChoiceDialog.js';
 import OptionSheet from './OptionSheet.js';
 import PromptDialog from './PromptDialog.js';
-import Toast from './Toast.js';
 
 const DialogContext = createContext(null);
 
 /** Renders one dialog or sheet above the navigator. A new one dismisses the one that is open. */
 export function DialogProvider({ children }) {
     const [overlay, setOverlay] = useState(null);
-    const [toast, setToast] = useState(null);
     const lastKey = useRef(0);
-    const resolveOverlay = useRef(null);
-    const hideToast = useCallback(() => setToast(null), []);
-
-    const closeOverlay = useCallback((result) => {
-        setOverlay(null);
-        resolveOverlay.current?.(result);
-    }, []);
+    const closeLastOverlay = useRef(null);
 
     const dialogs = useMemo(() => {
+        const dismissOverlay = () => closeLastOverlay.current?.(null);
+
         /** Mounts `Component`; resolves with the value it passes to `onResult`, or with null. */
         function showOverlay(Component, props) {
-            closeOverlay(null);
-            setOverlay({ key: ++lastKey.current, Component, props });
+            dismissOverlay();
+            const key = ++lastKey.current;
             return new Promise((resolve) => {
-                resolveOverlay.current = resolve;
+                function onResult(result) {
+                    // A late result must not close the overlay that has replaced this one.
+                    if (key === lastKey.current) setOverlay(null);
+                    resolve(result);
+                }
+                closeLastOverlay.current = onResult;
+                setOverlay(<Component key={key} {...props} onResult={onResult} />);
             });
         }
+
         return {
             showOverlay,
-            dismissOverlay: () => closeOverlay(null),
+            dismissOverlay,
             showDialog: (props) => showOverlay(ChoiceDialog, props),
             showPrompt: (props) => showOverlay(PromptDialog, props),
             showOptions: (props) => showOverlay(OptionSheet, props),
-            showToast: (message) => setToast({ key: ++lastKey.current, message }),
         };
-    }, [closeOverlay]);
+    }, []);
 
     return (
         <DialogContext value={dialogs}>
@@ -45,10 +45,7 @@ export function DialogProvider({ children }) {
             <View collapsable={false} aria-hidden={overlay !== null} style={styles.content}>
                 {children}
             </View>
-            {overlay && (
-                <overlay.Component key={overlay.key} {...overlay.props} onResult={closeOverlay} />
-            )}
-            {toast && <Toast key={toast.key} message={toast.message} onTimeout={hideToast} />}
+            {overlay}
         </DialogContext>
     );
 }

@@ -1,5 +1,6 @@
 import { Component } from 'react';
-import ErrorView from './ErrorView.js';
+import Button from './Button.js';
+import MessageScreen from './MessageScreen.js';
 
 /** Catches a render error. Its button remounts `children`, which restarts navigation at Scans. */
 export default class ErrorBoundary extends Component {
@@ -12,12 +13,12 @@ export default class ErrorBoundary extends Component {
     render() {
         if (!this.state.hasError) return this.props.children;
         return (
-            <ErrorView
+            <MessageScreen
                 title="Something went wrong"
                 message="Your saved scans are still on this phone."
-                actionLabel="Back to Scans"
-                onAction={() => this.setState({ hasError: false })}
-            />
+            >
+                <Button label="Back to Scans" onPress={() => this.setState({ hasError: false })} />
+            </MessageScreen>
         );
     }
 }

@@ -6,7 +6,7 @@ import IconTile from './IconTile.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
 /** A full-size empty or error state. `children` are its buttons, fixed at the bottom. */
-export default function MessageView({ icon, title, message, children }) {
+export default function MessageView({ icon = 'alert-circle-outline', title, message, children }) {
     const styles = useThemedStyles(createStyles);
     useAnnouncement(title);
     return (

@@ -5,19 +5,25 @@ import Button from './Button.js';
 import Dialog from './Dialog.js';
 import TextField from './TextField.js';
 
-/** Asks for one line of text. Once it is changed, only Cancel discards it. */
+/** Asks for one line of text. Once it is changed, only Cancel discards it, with the result ''. */
 export default function PromptDialog({
     title,
     label,
     initialValue,
     maxLength,
     confirmLabel,
+    onChangeText,
     onResult,
 }) {
     const [value, setValue] = useState(initialValue);
 
+    function handleChangeText(text) {
+        setValue(text);
+        onChangeText(text);
+    }
+
     function handleClose() {
-        if (value === initialValue) onResult(null);
+        if (value === initialValue) onResult('');
         else Keyboard.dismiss();
     }
 
@@ -30,14 +36,14 @@ export default function PromptDialog({
                 autoFocus
                 selectTextOnFocus
                 returnKeyType="done"
-                onChangeText={setValue}
+                onChangeText={handleChangeText}
                 onSubmitEditing={() => onResult(value)}
             />
             <View style={styles.actions}>
                 <Button
                     label="Cancel"
                     variant="secondary"
-                    onPress={() => onResult(null)}
+                    onPress={() => onResult('')}
                     style={styles.action}
                 />
                 <Button

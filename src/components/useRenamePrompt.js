@@ -12,14 +12,17 @@ export function useRenamePrompt() {
     const confirmRetry = useRetryDialog();
     return useCallback(
         async function promptRename(initialValue, saveTitle) {
+            let typedText = '';
             const entry = await showPrompt({
                 title: 'Rename scan',
                 label: 'Title',
                 initialValue,
                 maxLength: MAX_TITLE_LENGTH,
                 confirmLabel: 'Save',
+                onChangeText: (text) => (typedText = text),
             });
-            const title = entry?.trim();
+            // `entry` is null when an incoming share or another dialog has dismissed the prompt.
+            const title = (entry ?? typedText).trim();
             if (!title) return;
             try {
                 await saveTitle(title);

@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '../components/Button.js';
 import CaptureLayout from '../components/capture/CaptureLayout.js';
 import ShutterButton from '../components/capture/ShutterButton.js';
 import Viewfinder from '../components/capture/Viewfinder.js';
-import Header from '../components/Header.js';
-import MessageView from '../components/MessageView.js';
+import MessageScreen from '../components/MessageScreen.js';
 import ToolbarButton from '../components/ToolbarButton.js';
 import { useErrorDialog } from '../components/useErrorDialog.js';
 import { discardCachedImage } from '../state/scan/discardCachedImage.js';
 import { useServices } from '../state/ServicesContext.js';
 import { useSingleFlight } from '../state/useSingleFlight.js';
+import { useRouteActions } from './useRouteActions.js';
 
 const PHOTO_FAILURE = {
     title: 'Couldn’t get the photo',
@@ -21,6 +21,7 @@ const PHOTO_FAILURE = {
 export default function Camera({ navigation, route }) {
     const { isAddingPage } = route.params;
     const { camera, picker, files, haptics } = useServices();
+    const { closeRoute } = useRouteActions();
     const showError = useErrorDialog();
     const isFocused = useIsFocused();
     const preview = useRef(null);
@@ -48,21 +49,19 @@ export default function Camera({ navigation, route }) {
 
     if (status === 'unavailable') {
         return (
-            <View style={styles.screen}>
-                <Header title="Take photo" />
-                <MessageView
-                    icon="camera-off-outline"
-                    title="No camera available"
-                    message="The camera couldn’t be started. You can still choose a photo."
-                >
-                    <Button
-                        label="Choose photo"
-                        icon="image-outline"
-                        onPress={() => openPhoto(picker.pickImage)}
-                    />
-                    <Button label="Cancel" variant="secondary" onPress={navigation.goBack} />
-                </MessageView>
-            </View>
+            <MessageScreen
+                headerTitle="Take photo"
+                icon="camera-off-outline"
+                title="No camera available"
+                message="The camera couldn’t be started. You can still choose a photo."
+            >
+                <Button
+                    label="Choose photo"
+                    icon="image-outline"
+                    onPress={() => openPhoto(picker.pickImage)}
+                />
+                <Button label="Cancel" variant="secondary" onPress={closeRoute} />
+            </MessageScreen>
         );
     }
 
@@ -70,7 +69,7 @@ export default function Camera({ navigation, route }) {
         <CaptureLayout
             title="Take photo"
             hint="Fill the frame with the table"
-            onClose={navigation.goBack}
+            onClose={closeRoute}
             controls={
                 <>
                     <ToolbarButton
@@ -112,6 +111,5 @@ export default function Camera({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-    screen: { flex: 1 },
     sideButton: { width: 72 },
 });

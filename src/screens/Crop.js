@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Button from '../components/Button.js';
 import CaptureLayout from '../components/capture/CaptureLayout.js';
 import CropArea from '../components/capture/CropArea.js';
-import Header from '../components/Header.js';
-import MessageView from '../components/MessageView.js';
+import MessageScreen from '../components/MessageScreen.js';
 import ToolbarButton from '../components/ToolbarButton.js';
 import { useBackButton } from '../components/useBackButton.js';
 import { useErrorDialog } from '../components/useErrorDialog.js';
@@ -22,30 +21,42 @@ import {
     rotateCorners,
 } from '../utilities/cropGeometry.js';
 import { describeError, NOT_ENOUGH_SPACE } from '../utilities/describeError.js';
+import { useRouteActions } from './useRouteActions.js';
 
 export default function Crop({ navigation, route }) {
     const { sourceUri, isAddingPage } = route.params;
     const { images, files } = useServices();
     const repository = useSheetRepository();
     const { chooseSource } = useScan();
+    const { closeRoute, replaceRoute } = useRouteActions();
     const showError = useErrorDialog();
     const { image, error } = useImportedImage(sourceUri);
     const [quarterTurnCount, setQuarterTurnCount] = useState(0);
     const [corners, setCorners] = useState(FULL_IMAGE_CORNERS);
+
+    /** Leaves only Scans beneath Processing. A share that arrived while saving stays above it. */
+    function openProcessing(sheetId) {
+        const [tabsRoute, ...pushedRoutes] = navigation.getState().routes;
+        const cropIndex = pushedRoutes.findIndex(({ key }) => key === route.key);
+        const routes = [
+            { ...tabsRoute, params: { screen: 'Scans' } },
+            { name: 'Processing', params: { sheetId } },
+            ...pushedRoutes.slice(cropIndex + 1),
+        ];
+        navigation.reset({ index: routes.length - 1, routes });
+    }
 
     async function saveCrop() {
         const { cropBox, cropCorners } = getCrop(corners);
         const croppedImage = await images.transformImage(image, { quarterTurnCount, cropBox });
         const photo = { image: croppedImage, cropCorners };
         if (isAddingPage) {
-            navigation.replace('PageProcessing', photo);
+            replaceRoute('PageProcessing', photo);
             return;
         }
         try {
             const sheet = await createProcessingSheet(repository, photo);
-            const [tabsRoute] = navigation.getState().routes;
-            const processingRoute = { name: 'Processing', params: { sheetId: sheet.id } };
-            navigation.reset({ index: 1, routes: [tabsRoute, processingRoute] });
+            openProcessing(sheet.id);
         } finally {
             await discardCachedImage(files, croppedImage.uri);
         }
@@ -71,19 +82,20 @@ export default function Crop({ navigation, route }) {
     }
 
     function chooseAnotherPhoto() {
-        navigation.goBack();
+        closeRoute();
         chooseSource({ isAddingPage });
     }
 
     if (error) {
         return (
-            <View style={styles.screen}>
-                <Header title="Crop" />
-                <MessageView icon="image-off-outline" {...describeError(error, NOT_ENOUGH_SPACE)}>
-                    <Button label="Try another photo" onPress={chooseAnotherPhoto} />
-                    <Button label="Cancel" variant="secondary" onPress={navigation.goBack} />
-                </MessageView>
-            </View>
+            <MessageScreen
+                headerTitle="Crop"
+                icon="image-off-outline"
+                {...describeError(error, NOT_ENOUGH_SPACE)}
+            >
+                <Button label="Try another photo" onPress={chooseAnotherPhoto} />
+                <Button label="Cancel" variant="secondary" onPress={closeRoute} />
+            </MessageScreen>
         );
     }
 
@@ -92,7 +104,7 @@ export default function Crop({ navigation, route }) {
         <CaptureLayout
             title="Crop"
             hint="Drag the corners to the table’s edges"
-            onClose={isSaving ? undefined : navigation.goBack}
+            onClose={isSaving ? undefined : closeRoute}
             controls={
                 <>
                     <ToolbarButton
@@ -131,7 +143,6 @@ export default function Crop({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-    screen: { flex: 1 },
     tool: { width: 56 },
     readButton: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { useEditorSession } from '../state/editor/useEditorSession.js';
 import { useSheet } from '../state/LibraryContext.js';
 import { MAX_BAR_FONT_SCALE, useColors } from '../styles/theme.js';
 import SheetEditor from './editor/SheetEditor.js';
+import { useRouteActions } from './useRouteActions.js';
 
 function EditorSession({ sheetId, notices, onBack }) {
     const colors = useColors();
@@ -40,7 +41,7 @@ function EditorSession({ sheetId, notices, onBack }) {
                     message="Nothing has been changed or deleted. Try again, or restart your phone."
                 >
                     <Button label="Try again" onPress={retryLoad} />
-                    <Button label="Back to scans" variant="secondary" onPress={onBack} />
+                    <Button label="Back to Scans" variant="secondary" onPress={onBack} />
                 </MessageView>
             ) : (
                 <ActivityIndicator
@@ -55,17 +56,13 @@ function EditorSession({ sheetId, notices, onBack }) {
 }
 
 /** Route params: `sheetId`, and for a new scan `notices`, sentences that are shown as a banner. */
-export default function Editor({ navigation, route }) {
+export default function Editor({ route }) {
     const colors = useColors();
+    const { closeRoute } = useRouteActions();
     const { sheetId, notices } = route.params;
     return (
         <View style={[styles.fill, { backgroundColor: colors.surface }]}>
-            <EditorSession
-                key={sheetId}
-                sheetId={sheetId}
-                notices={notices}
-                onBack={() => navigation.goBack()}
-            />
+            <EditorSession key={sheetId} sheetId={sheetId} notices={notices} onBack={closeRoute} />
         </View>
     );
 }

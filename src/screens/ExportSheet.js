@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import BottomSheet from '../components/BottomSheet.js';
-import { useDialogs } from '../components/DialogContext.js';
 import ExportActions from '../components/export/ExportActions.js';
 import ExportForm from '../components/export/ExportForm.js';
 import { useUnreviewedWarning } from '../components/export/useUnreviewedWarning.js';
+import { useToast } from '../components/ToastContext.js';
 import { findAlteredValues } from '../export/alteredValues.js';
 import { findAmbiguousNumbers } from '../export/numberCells.js';
 import { getTextRows } from '../sheet/table.js';
@@ -15,7 +15,7 @@ import { useExportOptions } from '../state/export/useExportOptions.js';
 export default function ExportSheet({ sheet, table, flaggedCount, onReview, onClose }) {
     const { title } = sheet;
     const { headerRow } = table;
-    const { showToast } = useDialogs();
+    const { showToast } = useToast();
     const { options, updateOptions } = useExportOptions({
         title,
         onSaveError: () => showToast('Couldn’t remember this choice. It applies to this export.'),

@@ -10,6 +10,7 @@ import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DialogProvider } from '../components/DialogContext.js';
 import TabBar from '../components/TabBar.js';
+import { ToastProvider } from '../components/ToastContext.js';
 import { useColors } from '../styles/theme.js';
 import Camera from './Camera.js';
 import Crop from './Crop.js';
@@ -28,11 +29,15 @@ const Tab = createBottomTabNavigator();
 const NO_BACK_GESTURE = { gestureEnabled: false };
 
 /**
- * On Android the provider reparents its children whenever a menu opens, which would rebuild any
- * native screens beneath it. So each route has its own, and the tabs stay plain views.
+ * On Android ActionSheetProvider reparents its children whenever a menu opens, which would rebuild
+ * any native screens beneath it. So each route has its own, and the tabs stay plain views.
  */
 function renderScreenLayout({ children }) {
-    return <ActionSheetProvider>{children}</ActionSheetProvider>;
+    return (
+        <ActionSheetProvider>
+            <ToastProvider>{children}</ToastProvider>
+        </ActionSheetProvider>
+    );
 }
 
 function Tabs() {

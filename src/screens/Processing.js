@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import ProcessingView from '../components/capture/ProcessingView.js';
+import { useDialogs } from '../components/DialogContext.js';
 import { useBackButton } from '../components/useBackButton.js';
 import { useErrorDialog } from '../components/useErrorDialog.js';
 import { useSheet, useSheetRepository } from '../state/LibraryContext.js';
@@ -9,6 +10,9 @@ import { getSheetImage, readSheet } from '../state/scan/sheetScan.js';
 import { usePageReading } from '../state/scan/usePageReading.js';
 import { useServices } from '../state/ServicesContext.js';
 import { useSettings } from '../state/SettingsContext.js';
+import { useRouteActions } from './useRouteActions.js';
+
+const NO_TEXT_NOTICE = 'No text was found, so it wasn’t saved.';
 
 /** Reads a new or failed sheet's photo, then replaces itself with the editor. */
 export default function Processing({ navigation, route }) {
@@ -16,15 +20,28 @@ export default function Processing({ navigation, route }) {
     const repository = useSheetRepository();
     const { settings } = useSettings();
     const { startScan } = useScan();
+    const { closeRoute } = useRouteActions();
+    const { showDialog } = useDialogs();
     const showError = useErrorDialog();
     const isFocused = useIsFocused();
     // A snapshot, because Cancel and "No text found" delete the sheet while this is on screen.
     const [sheet] = useState(useSheet(route.params.sheetId));
     const [image] = useState(() => getSheetImage(services.files, sheet));
 
-    const reading = usePageReading((signal) =>
-        readSheet(services, repository, { sheet, language: settings.language, signal }),
-    );
+    /** Once a share has covered or removed this screen, only a dialog can report a loss. */
+    function reportInterruptedScan(notices) {
+        if (notices.length > 0)
+            showDialog({ title: 'Your previous scan', message: notices.join(' ') });
+    }
+
+    const reading = usePageReading(async (signal) => {
+        const { language } = settings;
+        const result = await readSheet(services, repository, { sheet, language, signal });
+        if (!signal.aborted && !navigation.isFocused()) {
+            reportInterruptedScan(result?.notices ?? [NO_TEXT_NOTICE]);
+        }
+        return result;
+    });
     const { page } = reading;
 
     // An incoming share may cover this screen; the editor then opens on return.
@@ -37,12 +54,15 @@ export default function Processing({ navigation, route }) {
     function cancelScan() {
         if (!navigation.isFocused()) return;
         reading.abort();
-        navigation.goBack();
+        closeRoute();
         if (reading.status !== 'noText') repository.deleteSheet(sheet.id).catch(showError);
     }
 
+    // A new scan that does not fit on the disk is not created, but one from the list already exists.
+    const isFromList = sheet.status === 'failed';
     const canKeep =
-        reading.status === 'failed' && reading.error.code !== 'WRITE_FAILED' && settings.keepImages;
+        reading.status === 'failed' &&
+        (isFromList || (reading.error.code !== 'WRITE_FAILED' && settings.keepImages));
     useBackButton(cancelScan, isFocused && !canKeep);
 
     return (
@@ -55,7 +75,7 @@ export default function Processing({ navigation, route }) {
                 cancelScan();
                 startScan();
             }}
-            onKeep={canKeep ? navigation.goBack : null}
+            onKeep={canKeep ? closeRoute : null}
         />
     );
 }

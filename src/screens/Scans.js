@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDialogs } from '../components/DialogContext.js';
 import Header from '../components/Header.js';
 import Notice from '../components/Notice.js';
 import EmptyLibrary from '../components/scans/EmptyLibrary.js';
@@ -8,6 +7,7 @@ import NoSearchResults from '../components/scans/NoSearchResults.js';
 import SearchField from '../components/scans/SearchField.js';
 import SheetList from '../components/scans/SheetList.js';
 import { useSheetActions } from '../components/scans/useSheetActions.js';
+import { useToast } from '../components/ToastContext.js';
 import { useSheetRepository, useSheets } from '../state/LibraryContext.js';
 import { useScan } from '../state/scan/ScanContext.js';
 import { useSettings } from '../state/SettingsContext.js';
@@ -20,7 +20,7 @@ export default function Scans({ navigation }) {
     const sheets = useSheets();
     const { settings } = useSettings();
     const { startScan } = useScan();
-    const { showToast } = useDialogs();
+    const { showToast } = useToast();
     const [query, setQuery] = useState('');
     const searchSheets = useMemo(() => createSheetSearch(sheets), [sheets]);
     const matchingSheets = useMemo(() => searchSheets(query), [searchSheets, query]);

@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText.js';
-import { useDialogs } from '../components/DialogContext.js';
 import { DELIMITER_OPTIONS, FORMAT_OPTIONS } from '../components/export/exportOptions.js';
 import Header from '../components/Header.js';
 import Notice from '../components/Notice.js';
@@ -9,6 +8,7 @@ import SettingsGroup from '../components/settings/SettingsGroup.js';
 import SettingsRow, { settingsRowStyle } from '../components/settings/SettingsRow.js';
 import ThresholdRow from '../components/settings/ThresholdRow.js';
 import SwitchRow from '../components/SwitchRow.js';
+import { useToast } from '../components/ToastContext.js';
 import { useDeleteConfirmation } from '../components/useDeleteConfirmation.js';
 import { useErrorDialog } from '../components/useErrorDialog.js';
 import { useSheetRepository, useSheets } from '../state/LibraryContext.js';
@@ -24,7 +24,7 @@ export default function Settings() {
     const repository = useSheetRepository();
     const sheets = useSheets();
     const languageOptions = listLanguageOptions(useLanguages());
-    const { showToast } = useDialogs();
+    const { showToast } = useToast();
     const confirmDeletion = useDeleteConfirmation();
     const showError = useErrorDialog();
     const scanCount = sheets.length + repository.getUnreadableCount();

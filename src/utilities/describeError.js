@@ -13,6 +13,10 @@ const DESCRIPTIONS = {
         title: 'Couldn’t open your scans',
         message: 'Nothing has been deleted. Try again, or restart your phone.',
     },
+    SHEET_NOT_FOUND: {
+        title: 'This scan is gone',
+        message: 'It was deleted, or no text was found in its photo.',
+    },
     UNREADABLE_IMAGE: {
         title: 'Only images can be read.',
         message: 'This file isn’t a picture that your phone can open. Try a photo or a screenshot.',

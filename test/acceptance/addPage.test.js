@@ -1,8 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { SUPPLY_ROWS } from '../fixtures/tables.js';
-import { createLines } from '../support/createLines.js';
-import { pressButton, restartApp, selectMenuAction, setLayout } from '../support/renderApp.js';
-import { readStoredSheets } from '../support/storedSheets.js';
 import {
     addPage,
     HEADER,
@@ -10,21 +7,33 @@ import {
     leaveEditor,
     NEW_ROWS,
     openEditorWithTwoPages,
-    readLines,
-} from './addPageSupport.js';
+    scanPage,
+} from '../support/addPageFlows.js';
+import { createLines } from '../support/createLines.js';
 import {
     getCell,
     getGridText,
     openEditor,
     readStoredText,
     typeInCell,
+} from '../support/editorFlows.js';
+import {
+    pressButton,
+    restartApp,
+    selectMenuAction,
+    setLayout,
     waitUntil,
-} from './editorSupport.js';
+} from '../support/renderApp.js';
+import { readStoredSheets } from '../support/storedSheets.js';
 
 describe('joining', () => {
-    test('the rows of a page without a header are appended, and counted', async () => {
+    test('the rows of a page without a header are appended', async () => {
         await openEditorWithTwoPages();
         expect(getGridText()).toEqual(JOINED_ROWS);
+    });
+
+    test('the added rows are counted', async () => {
+        await openEditorWithTwoPages();
         expect(screen.getByText('3 rows added')).toBeOnTheScreen();
     });
 
@@ -53,7 +62,7 @@ describe('joining', () => {
             ...line,
             bbox: shrinkBox(line.bbox),
         }));
-        await readLines(services, lines);
+        await scanPage(services, lines);
         await waitUntil(() => screen.getByText('3 rows added'));
         expect(getGridText()).toEqual(JOINED_ROWS);
     });
@@ -114,7 +123,7 @@ describe('overlapping photos', () => {
 
     async function answerOverlapQuestion(answer) {
         const { services } = await openEditor();
-        await readLines(services, createLines([...OVERLAP_ROWS, ...NEW_ROWS]));
+        await scanPage(services, createLines([...OVERLAP_ROWS, ...NEW_ROWS]));
         await screen.findByText('2 repeated rows');
         await pressButton(answer);
     }
@@ -136,7 +145,7 @@ describe('overlapping photos', () => {
 
     test('the same page twice adds nothing, and says so', async () => {
         const { services } = await openEditor();
-        await readLines(services, createLines(SUPPLY_ROWS));
+        await scanPage(services, createLines(SUPPLY_ROWS));
         await pressButton('Remove repeats');
         expect(screen.getByText('That page has no new rows')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
@@ -153,7 +162,7 @@ describe('the sheet stays exactly as it was', () => {
     test('after Cancel', async () => {
         const editor = await openEditor();
         const resumeRecogniser = editor.services.recogniser.pause();
-        await readLines(editor.services, createLines(NEW_ROWS));
+        await scanPage(editor.services, createLines(NEW_ROWS));
         await pressButton('Cancel');
         resumeRecogniser();
         await leaveEditor(editor.services);
@@ -162,7 +171,7 @@ describe('the sheet stays exactly as it was', () => {
 
     test('after a photo with no text', async () => {
         const editor = await openEditor();
-        await readLines(editor.services, []);
+        await scanPage(editor.services, []);
         await screen.findByText(/^No text found/);
         await pressButton('Cancel');
         await expectUnchanged(editor);
@@ -171,7 +180,7 @@ describe('the sheet stays exactly as it was', () => {
     test('after a failure of the recogniser', async () => {
         const editor = await openEditor();
         editor.services.recogniser.error = new Error('Recognition failed.');
-        await readLines(editor.services, []);
+        await scanPage(editor.services, []);
         await screen.findByRole('button', { name: 'Retry' });
         await expectUnchanged(editor);
     });
@@ -179,7 +188,7 @@ describe('the sheet stays exactly as it was', () => {
     test('after the page’s photo cannot be stored', async () => {
         const editor = await openEditor();
         editor.services.files.isFull = true;
-        await readLines(editor.services, createLines(NEW_ROWS));
+        await scanPage(editor.services, createLines(NEW_ROWS));
         await screen.findByText('Not enough space');
         await pressButton('Cancel');
         await leaveEditor(editor.services);
@@ -189,7 +198,7 @@ describe('the sheet stays exactly as it was', () => {
     test('after a kill while the page is read', async () => {
         const editor = await openEditor();
         editor.services.recogniser.pause();
-        await readLines(editor.services, createLines(NEW_ROWS));
+        await scanPage(editor.services, createLines(NEW_ROWS));
         await restartApp(editor.services);
         await expectUnchanged(editor);
     });
@@ -204,7 +213,7 @@ describe('a long sheet', () => {
     async function overflowSheet() {
         const editor = await openEditor({ rows: createLongRows(199) });
         setLayout(screen.getByTestId('grid'), { width: 390, height: 600 });
-        await readLines(editor.services, createLines(NEW_ROWS));
+        await scanPage(editor.services, createLines(NEW_ROWS));
         await screen.findByText(/200 rows, so 2 rows of this page would be left out/);
         return editor;
     }

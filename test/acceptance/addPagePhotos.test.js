@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeServices } from '../fakes/fakeServices.js';
-import { openSheet, scanPhoto } from '../support/flows.js';
-import { pressButton, renderApp, setLayout } from '../support/renderApp.js';
-import { seedSettings } from '../support/storedSheets.js';
 import {
     addPage,
     JOINED_ROWS,
     leaveEditor,
     NEW_ROWS,
     openEditorWithTwoPages,
-} from './addPageSupport.js';
-import { getGridText, pressCell } from './editorSupport.js';
+} from '../support/addPageFlows.js';
+import { getGridText, pressCell } from '../support/editorFlows.js';
+import { openSheet, scanWithoutKeepingPhotos } from '../support/flows.js';
+import { pressButton, setLayout } from '../support/renderApp.js';
 
 test('a new cell’s preview comes from its own page', async () => {
     const { services } = await openEditorWithTwoPages();
@@ -48,14 +46,22 @@ test('Delete removes the photo of every page', async () => {
     expect(services.files.storedImages.size).toBe(0);
 });
 
-test('"keep photos" off removes the photo of every page', async () => {
-    const services = createFakeServices();
-    await seedSettings(services, { keepImages: false });
-    await renderApp(services);
-    await scanPhoto();
-    await addPage(services, NEW_ROWS);
-    await leaveEditor(services);
-    expect(services.files.storedImages.size).toBe(0);
-    await openSheet('Scan');
-    expect(getGridText()).toEqual(JOINED_ROWS);
+describe('with "keep photos" off', () => {
+    async function leaveTwoPageScan() {
+        const services = await scanWithoutKeepingPhotos();
+        await addPage(services, NEW_ROWS);
+        await leaveEditor(services);
+        return services;
+    }
+
+    test('leaving removes the photo of every page', async () => {
+        const { files } = await leaveTwoPageScan();
+        expect(files.storedImages.size).toBe(0);
+    });
+
+    test('leaving keeps the rows of every page', async () => {
+        await leaveTwoPageScan();
+        await openSheet('Scan');
+        expect(getGridText()).toEqual(JOINED_ROWS);
+    });
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { openCrop } from '../support/flows.js';
+import { openCrop, waitForEditor } from '../support/flows.js';
 import { flushPromises, pressButton, renderApp, setLayout } from '../support/renderApp.js';
 import { readStoredSheets } from '../support/storedSheets.js';
 
@@ -28,7 +28,7 @@ async function dragCorner(index, translation) {
 
 async function readTable({ images }) {
     await pressButton('Read table');
-    await screen.findByRole('button', { name: 'Export' });
+    await waitForEditor();
     return images.transformImage.mock.calls[0][1];
 }
 

@@ -1,14 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { flushPromises, pressButton } from '../support/renderApp.js';
+import { screen } from '@testing-library/react-native';
 import {
     getCellField,
     getGridText,
     openEditor,
     pressCell,
+    pressReturnKey,
     queryCellField,
     typeInCell,
     typeText,
-} from './editorSupport.js';
+} from '../support/editorFlows.js';
+import { pressButton } from '../support/renderApp.js';
 
 const UNREAD = { text: '', confidence: 0 };
 const CHECKLIST_ROWS = [
@@ -16,11 +17,6 @@ const CHECKLIST_ROWS = [
     ['Office', UNREAD],
     ['Kitchen', UNREAD],
 ];
-
-async function pressReturnKey() {
-    fireEvent(getCellField(), 'submitEditing');
-    await flushPromises();
-}
 
 describe('unread marks', () => {
     async function reviewRows(rows) {
@@ -74,6 +70,14 @@ describe('the Return key outside a review', () => {
         await pressReturnKey();
 
         expect(getCellField()).toHaveDisplayValue('Washers');
+    });
+
+    test('leaves the keyboard open', async () => {
+        await openEditor();
+
+        await pressCell('A2');
+
+        expect(getCellField()).toHaveProp('submitBehavior', 'submit');
     });
 
     test('closes the cell editor in the last row', async () => {

@@ -1,16 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { describeCell } from '../../src/components/editor/cellNames.js';
 import { fonts } from '../../src/styles/theme.js';
-import {
-    createNumberRows,
-    getCell,
-    openEditor,
-    pressCell,
-    queryCell,
-    typeText,
-    waitUntil,
-} from './editorSupport.js';
-import { flushPromises, pressButton, setLayout } from '../support/renderApp.js';
+import { createNumberRows } from '../fixtures/tables.js';
+import { getCell, openEditor, pressCell, queryCell, typeText } from '../support/editorFlows.js';
+import { flushPromises, pressButton, setLayout, waitUntil } from '../support/renderApp.js';
 
 // A cell calls describeCell once per render, so its calls list the cells that rendered.
 jest.mock('../../src/components/editor/cellNames.js', () => {
@@ -74,10 +67,14 @@ describe('at 200 × 50', () => {
     });
 });
 
-test('numbers are right-aligned in DM Mono, and words are not', async () => {
+test('numbers are right-aligned in DM Mono', async () => {
     await openEditor();
     const numberStyle = { fontFamily: fonts.mono, textAlign: 'right' };
     expect(within(getCell('C2')).getByText('3.40')).toHaveStyle(numberStyle);
+});
+
+test('words are set in DM Sans', async () => {
+    await openEditor();
     expect(within(getCell('A2')).getByText('Bolts')).toHaveStyle({ fontFamily: fonts.regular });
 });
 

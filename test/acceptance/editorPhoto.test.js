@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { createFakeServices } from '../fakes/fakeServices.js';
+import { screen } from '@testing-library/react-native';
+import { FLAGGED_ROWS } from '../fixtures/tables.js';
+import { addPage, NEW_ROWS } from '../support/addPageFlows.js';
 import { pressBackButton } from '../support/deviceEvents.js';
-import { FLAGGED_ROWS, getCell, openEditor, pressCell, typeInCell } from './editorSupport.js';
-import { openSheet, scanPhoto } from '../support/flows.js';
-import { flushPromises, pressButton, renderApp, setLayout } from '../support/renderApp.js';
-import { seedSettings } from '../support/storedSheets.js';
+import { getCell, openEditor, pressCell, typeInCell } from '../support/editorFlows.js';
+import { openSheet, scanWithoutKeepingPhotos, shareImage } from '../support/flows.js';
+import { flushPromises, pressButton, setLayout } from '../support/renderApp.js';
 
 const queryCropPreview = () => screen.queryByRole('img', { name: 'This cell in the photo' });
 const countBoxes = (testID) => screen.getByTestId(testID).props.d.split('M').length - 1;
@@ -14,13 +14,9 @@ async function openPhotoViewer() {
     setLayout(screen.getByRole('img', { name: 'Original photo' }), { width: 390, height: 600 });
 }
 
-async function scanWithoutKeepingPhotos() {
-    const services = createFakeServices();
-    await seedSettings(services, { keepImages: false });
-    await renderApp(services);
-    await scanPhoto();
-    await screen.findByRole('button', { name: 'Export' });
-    return services;
+async function reopenScan() {
+    await pressButton('Back');
+    await openSheet('Scan');
 }
 
 test('the cell editor previews the cell in the sheet’s photo', async () => {
@@ -56,8 +52,7 @@ test('Android’s back button closes the photo viewer and stays in the grid', as
 test('an incoming share closes the photo viewer, so the back button leaves Crop', async () => {
     const { services } = await openEditor();
     await openPhotoViewer();
-    await act(async () => services.incomingShare.shareImage('file:///shared/table.jpg'));
-    await screen.findByRole('button', { name: 'Read table' });
+    await shareImage(services);
     await pressBackButton();
     expect(getCell('A2')).toBeOnTheScreen();
 });
@@ -69,21 +64,37 @@ describe('with "keep photos" off', () => {
         expect(queryCropPreview()).toBeOnTheScreen();
     });
 
-    test('leaving deletes the photo and keeps the last edit', async () => {
+    test('leaving deletes the photo', async () => {
         const services = await scanWithoutKeepingPhotos();
-        await typeInCell('A2', 'Screws');
         await pressButton('Back');
         await flushPromises();
         expect(services.files.storedImages.size).toBe(0);
-        await openSheet('Scan');
+    });
+
+    test('leaving keeps the last edit', async () => {
+        await scanWithoutKeepingPhotos();
+        await typeInCell('A2', 'Screws');
+        await reopenScan();
         expect(getCell('A2')).toHaveTextContent('Screws');
     });
 
-    test('a reopened sheet has no Photo button and no preview', async () => {
+    test('a reopened sheet has no Photo button', async () => {
         await scanWithoutKeepingPhotos();
-        await pressButton('Back');
-        await openSheet('Scan');
+        await reopenScan();
         expect(screen.queryByRole('button', { name: 'Photo' })).toBeNull();
+    });
+
+    test('a reopened sheet has no preview', async () => {
+        await scanWithoutKeepingPhotos();
+        await reopenScan();
+        await pressCell('A2');
+        expect(queryCropPreview()).toBeNull();
+    });
+
+    test('the photo of an added page is not shown for an earlier cell', async () => {
+        const services = await scanWithoutKeepingPhotos();
+        await reopenScan();
+        await addPage(services, NEW_ROWS);
         await pressCell('A2');
         expect(queryCropPreview()).toBeNull();
     });

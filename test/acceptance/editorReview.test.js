@@ -1,18 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { FLAGGED_ROWS } from '../fixtures/tables.js';
 import { pressBackButton } from '../support/deviceEvents.js';
 import {
-    FLAGGED_ROWS,
     getCell,
     getCellField,
     openEditor,
     pressCell,
+    pressReturnKey,
     queryCellField,
     typeInCell,
     typeText,
-    waitUntil,
-} from './editorSupport.js';
-import { flushPromises, pressButton } from '../support/renderApp.js';
+} from '../support/editorFlows.js';
+import { pressButton, waitUntil } from '../support/renderApp.js';
 
 const openFlaggedSheet = () => openEditor({ rows: FLAGGED_ROWS });
 
@@ -84,10 +84,15 @@ describe('review', () => {
         expect(await screen.findByRole('button', { name: 'Share' })).toBeOnTheScreen();
     });
 
-    test('each Confirm plays a light haptic, and reaching 0 a success haptic', async () => {
+    test('each Confirm plays a light haptic', async () => {
         const { services } = await openFlaggedSheet();
         await confirmBothFlags();
         expect(services.haptics.playLightImpact).toHaveBeenCalledTimes(2);
+    });
+
+    test('reaching 0 plays a success haptic', async () => {
+        const { services } = await openFlaggedSheet();
+        await confirmBothFlags();
         expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
     });
 
@@ -119,8 +124,7 @@ describe('cell editor', () => {
     test('the keyboard’s return key confirms', async () => {
         await openEditor();
         await typeInCell('A2', 'Screws');
-        fireEvent(getCellField(), 'submitEditing', { nativeEvent: { text: 'Screws' } });
-        await flushPromises();
+        await pressReturnKey();
         expect(getCell('A2')).toHaveTextContent('Screws');
     });
 
@@ -132,14 +136,16 @@ describe('cell editor', () => {
         expect(getCell('A2')).toHaveAccessibleName('Item, row 2, empty, reviewed');
     });
 
-    test('the field neither corrects nor capitalises, and holds 2,000 characters', async () => {
+    test('the field neither corrects nor capitalises', async () => {
         await openEditor();
         await pressCell('A2');
-        expect(getCellField().props).toMatchObject({
-            autoCorrect: false,
-            autoCapitalize: 'none',
-            maxLength: 2000,
-        });
+        expect(getCellField().props).toMatchObject({ autoCorrect: false, autoCapitalize: 'none' });
+    });
+
+    test('the field holds 2,000 characters', async () => {
+        await openEditor();
+        await pressCell('A2');
+        expect(getCellField()).toHaveProp('maxLength', 2000);
     });
 
     test('Next cell continues on the following row', async () => {

@@ -1,17 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices.js';
+import { FLAGGED_ROWS } from '../fixtures/tables.js';
 import { setAppState } from '../support/deviceEvents.js';
 import {
-    FLAGGED_ROWS,
     getCell,
     openEditor,
     queryCell,
     readStoredText,
     typeInCell,
-    waitUntil,
-} from './editorSupport.js';
-import { findSheetRow, openSheet } from '../support/flows.js';
-import { flushPromises, pressButton, renderApp } from '../support/renderApp.js';
+} from '../support/editorFlows.js';
+import { findSheetRow, openSheet, shareImage } from '../support/flows.js';
+import { flushPromises, pressButton, renderApp, waitUntil } from '../support/renderApp.js';
 import { seedSheet } from '../support/storedSheets.js';
 
 const readStoredA2 = async ({ services, sheet }) => (await readStoredText(services, sheet))[1][0];
@@ -27,11 +26,6 @@ async function openEditorWithFailedSave() {
     await confirmEdit();
     await waitUntil(() => screen.getByText('Not enough space'));
     return editor;
-}
-
-async function shareImage(services) {
-    await act(async () => services.incomingShare.shareImage('file:///shared/table.jpg'));
-    await screen.findByRole('button', { name: 'Read table' });
 }
 
 describe('saving', () => {
@@ -139,7 +133,7 @@ describe('an unreadable sheet', () => {
     test('is not overwritten', async () => {
         const services = await openUnreadableSheet();
         const storedEntries = new Map(services.keyValueStore.entries);
-        await pressButton('Back to scans');
+        await pressButton('Back to Scans');
         expect(services.keyValueStore.entries).toEqual(storedEntries);
     });
 });

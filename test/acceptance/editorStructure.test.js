@@ -1,13 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SUPPLY_ROWS } from '../fixtures/tables.js';
-import {
-    createNumberRows,
-    FLAGGED_ROWS,
-    getCell,
-    getGridText,
-    openEditor,
-    pressCell,
-} from './editorSupport.js';
+import { createNumberRows, FLAGGED_ROWS, SUPPLY_ROWS } from '../fixtures/tables.js';
+import { getCell, getGridText, openEditor, pressCell } from '../support/editorFlows.js';
 import {
     getActionMenu,
     pressButton,
@@ -154,4 +147,17 @@ test('tapping the title renames the sheet', async () => {
     await pressButton('Save');
     expect(screen.getByRole('button', { name: 'Rename Hardware' })).toBeOnTheScreen();
     expect(await readStoredSheets(services)).toMatchObject([{ title: 'Hardware' }]);
+});
+
+describe('a toast about the grid', () => {
+    test.each([
+        ['the cell editor opens', () => pressCell('A2')],
+        ['the Export sheet opens', () => pressButton('Export')],
+        ['the editor is left', () => pressButton('Back')],
+    ])('disappears when %s', async (_, leaveGrid) => {
+        await openEditor();
+        await pressButton('Row');
+        await leaveGrid();
+        expect(screen.queryByText(/^Tap a cell/)).toBeNull();
+    });
 });

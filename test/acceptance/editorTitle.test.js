@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { SUPPLY_ROWS } from '../fixtures/tables.js';
+import { addPage, HEADER, JOINED_ROWS, NEW_ROWS } from '../support/addPageFlows.js';
 import { createLines } from '../support/createLines.js';
-import { scanPhoto } from '../support/flows.js';
+import { getGridText, openEditor } from '../support/editorFlows.js';
+import { scanPhoto, waitForEditor } from '../support/flows.js';
 import { pressButton, renderApp } from '../support/renderApp.js';
-import { addPage, HEADER, JOINED_ROWS, NEW_ROWS } from './addPageSupport.js';
-import { getGridText, openEditor } from './editorSupport.js';
 
 const TITLE_ROW = ['Hardware', '', ''];
 const TITLED_ROWS = [TITLE_ROW, ...SUPPLY_ROWS];
@@ -16,7 +16,7 @@ async function scanRows(rows) {
     const services = await renderApp();
     services.recogniser.lines = createLines(rows);
     await scanPhoto();
-    await screen.findByRole('button', { name: 'Export' });
+    await waitForEditor();
     return services;
 }
 

@@ -8,7 +8,7 @@ import { openSheet } from '../support/flows.js';
 import { pressButton, pressControl, restartApp } from '../support/renderApp.js';
 
 const NUMBER_SWITCH = 'Store numbers as numbers';
-const FLAGGED_ROWS = [
+const ROWS_WITH_THREE_FLAGS = [
     ['Item', 'Shelf'],
     ['Bolts', { text: 'North', confidence: 0.2 }],
     [
@@ -46,7 +46,7 @@ test('acceptance check 5: XLSX export', async () => {
 });
 
 test('acceptance check 6: unreviewed warning', async () => {
-    await openExportSheet({ rows: FLAGGED_ROWS });
+    await openExportSheet({ rows: ROWS_WITH_THREE_FLAGS });
     await pressButton('Share');
     expect(screen.getByText('3 cells not reviewed')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Export anyway' })).toBeOnTheScreen();
@@ -55,13 +55,13 @@ test('acceptance check 6: unreviewed warning', async () => {
 
 describe('unreviewed warning', () => {
     test('Export anyway shares the file', async () => {
-        const services = await openExportSheet({ rows: FLAGGED_ROWS });
+        const services = await openExportSheet({ rows: ROWS_WITH_THREE_FLAGS });
         await pressButton('Share');
         expect((await shareFile(services, 'Export anyway')).fileName).toBe('Supplies.xlsx');
     });
 
     test('Review opens the first flagged cell instead of sharing', async () => {
-        const services = await openExportSheet({ rows: FLAGGED_ROWS });
+        const services = await openExportSheet({ rows: ROWS_WITH_THREE_FLAGS });
         await pressButton('Share');
         await pressButton('Review');
         expect(await screen.findByLabelText('Cell text')).toHaveDisplayValue('North');
@@ -69,7 +69,7 @@ describe('unreviewed warning', () => {
     });
 
     test('dismissing it returns to the Export sheet with the choices kept', async () => {
-        await openExportSheet({ rows: FLAGGED_ROWS });
+        await openExportSheet({ rows: ROWS_WITH_THREE_FLAGS });
         await pressControl('radio', 'CSV');
         await pressButton('Share');
         await pressBackButton();
@@ -77,7 +77,7 @@ describe('unreviewed warning', () => {
     });
 
     test('Copy waits for Copy anyway', async () => {
-        const { clipboard } = await openExportSheet({ rows: FLAGGED_ROWS });
+        const { clipboard } = await openExportSheet({ rows: ROWS_WITH_THREE_FLAGS });
         await pressButton('Copy');
         expect(clipboard.copyText).not.toHaveBeenCalled();
         await pressButton('Copy anyway');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices.js';
-import { scanPhoto } from '../support/flows.js';
+import { scanPhoto, waitForEditor } from '../support/flows.js';
 import {
     pressButton,
     pressControl,
@@ -65,7 +65,7 @@ test('the chosen language is passed to the recogniser', async () => {
 
     await selectTab('Scans');
     await scanPhoto();
-    await screen.findByRole('button', { name: 'Export' });
+    await waitForEditor();
 
     expect(recogniser.recognise).toHaveBeenCalledWith(expect.any(String), 'de-DE');
 });

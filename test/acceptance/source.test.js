@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices.js';
 import { setAppState } from '../support/deviceEvents.js';
-import { openCrop } from '../support/flows.js';
+import { openCrop, queryCrop } from '../support/flows.js';
 import { pressButton, pressControl, renderApp } from '../support/renderApp.js';
 
-const queryCrop = () => screen.queryByRole('button', { name: 'Read table' });
-
-async function tapTakePhoto(cameraState = {}) {
+async function pressTakePhoto(cameraState = {}) {
     const services = await renderApp();
     Object.assign(services.camera, cameraState);
     await pressButton('New scan');
@@ -18,7 +16,7 @@ describe('camera permission', () => {
     const DENIED = { permission: { status: 'denied', canAskAgain: false } };
 
     test('acceptance check 7: camera denied', async () => {
-        await tapTakePhoto(DENIED);
+        await pressTakePhoto(DENIED);
 
         expect(screen.getByText(/^Gridlift needs the camera/)).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
@@ -35,19 +33,19 @@ describe('camera permission', () => {
     });
 
     test('is requested on the first Take photo', async () => {
-        const { camera } = await tapTakePhoto();
+        const { camera } = await pressTakePhoto();
 
         expect(camera.requestPermission).toHaveBeenCalledTimes(1);
     });
 
     test('refused at the prompt shows the explanation', async () => {
-        await tapTakePhoto({ promptAnswer: 'denied' });
+        await pressTakePhoto({ promptAnswer: 'denied' });
 
         expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
     });
 
     test('Open Settings opens the system settings', async () => {
-        const { system } = await tapTakePhoto(DENIED);
+        const { system } = await pressTakePhoto(DENIED);
 
         await pressButton('Open Settings');
 
@@ -55,7 +53,7 @@ describe('camera permission', () => {
     });
 
     test('is checked again on return to the app', async () => {
-        const { camera } = await tapTakePhoto(DENIED);
+        const { camera } = await pressTakePhoto(DENIED);
 
         camera.permission = { status: 'granted', canAskAgain: true };
         await setAppState('active');
@@ -66,7 +64,7 @@ describe('camera permission', () => {
 
 describe('camera', () => {
     test('Torch switches the torch on', async () => {
-        await tapTakePhoto();
+        await pressTakePhoto();
 
         await pressControl('switch', 'Torch');
 
@@ -74,7 +72,7 @@ describe('camera', () => {
     });
 
     test('closing Crop returns to the camera for another shot', async () => {
-        await tapTakePhoto();
+        await pressTakePhoto();
         await pressButton('Shutter');
 
         await pressButton('Close');
@@ -83,7 +81,7 @@ describe('camera', () => {
     });
 
     test('a failed shot shows a message', async () => {
-        const { camera } = await tapTakePhoto();
+        const { camera } = await pressTakePhoto();
         camera.takePhoto.mockRejectedValue(new Error('Capture failed.'));
 
         await pressButton('Shutter');
@@ -92,7 +90,7 @@ describe('camera', () => {
     });
 
     test('a phone without a camera offers Choose photo', async () => {
-        await tapTakePhoto({ isAvailable: false });
+        await pressTakePhoto({ isAvailable: false });
         await screen.findByText('No camera available');
 
         await pressButton('Choose photo');

@@ -62,6 +62,16 @@ test('a sheet reviewed to zero exports the printed values', async (testContext) 
     assert.deepEqual(await exportCsvRows(page), SUPPLIER_PRICES);
 });
 
+test('a printed title becomes the name of the scan', async (testContext) => {
+    const page = await openApp(testContext, { parameters: { share: 'stock-count' } });
+    await pressControl(page, 'Read table');
+
+    await pressControl(page, 'Use it as the scan’s name');
+
+    await getControl(page, /^Rename Stock count/).waitFor();
+    assert.equal(await getCell(page, 'A1').textContent(), 'Shelf');
+});
+
 test('the last cell of a 200 × 50 sheet scrolls into view', async (testContext) => {
     const page = await openLargestSheet(testContext);
 

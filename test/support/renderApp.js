@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ActionSheetIOS } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../../App.js';
@@ -16,6 +16,12 @@ const TAB_SETTLE_MS = 40;
 /** Lets the pending promises of the fakes settle, and renders the result. */
 export async function flushPromises(delayMs = 0) {
     await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+}
+
+/** Like waitFor, then runs inside act the effects that have become pending meanwhile. */
+export async function waitUntil(assertion) {
+    await waitFor(assertion);
+    await flushPromises();
 }
 
 /** Launches the whole app and returns its `services` once the launch has settled. */
@@ -46,6 +52,16 @@ export async function pressControl(role, name) {
 }
 
 export const pressButton = (name) => pressControl('button', name);
+
+/** Presses the button twice before the next render, as a fast double tap does. */
+export async function doubleTapButton(name) {
+    const button = await screen.findByRole('button', { name });
+    await act(async () => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+    await flushPromises();
+}
 
 export async function selectTab(name) {
     await pressControl('tab', name);

@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { Image } from 'react-native';
 import { IMAGE_SIZE } from './createLines.js';
 
@@ -14,3 +14,6 @@ Image.getSize = async (_uri, onSuccess) => {
 
 // Rendering the whole app can take seconds on a busy two-core machine.
 configure({ asyncUtilTimeout: 10000 });
+
+// Registered before the library's own cleanup, which first lets timers update the tree outside act.
+afterEach(cleanupAsync);

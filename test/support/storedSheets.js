@@ -52,3 +52,8 @@ export async function readStoredSheets(services) {
 export async function readStoredTable(services, sheetId) {
     return (await openStoredCopy(services)).loadTable(sheetId);
 }
+
+export async function expectNothingStored(services) {
+    expect(await readStoredSheets(services)).toEqual([]);
+    expect(services.files.storedImages.size).toBe(0);
+}

@@ -55,8 +55,8 @@ function eraseRuns(input, output, { start, step, sideStep, count, minLength }) {
             runLength += 1;
             continue;
         }
-        for (let back = 1; runLength >= minLength && back <= runLength; back += 1) {
-            output[start + (offset - back) * step] = 0;
+        for (let distance = 1; runLength >= minLength && distance <= runLength; distance += 1) {
+            output[start + (offset - distance) * step] = 0;
         }
         runLength = 0;
     }

@@ -13,7 +13,7 @@ export default function CropMagnifier({ corner, size, ...imageProps }) {
     const zoomedSize = { width: size.width * ZOOM, height: size.height * ZOOM };
     const isCornerAtTopLeft = corner.x < 0.5 && corner.y < 0.5;
     return (
-        <View style={[styles.lens, isCornerAtTopLeft ? styles.right : styles.left]}>
+        <View style={[styles.magnifier, isCornerAtTopLeft ? styles.right : styles.left]}>
             <View
                 style={[
                     styles.content,
@@ -31,7 +31,7 @@ export default function CropMagnifier({ corner, size, ...imageProps }) {
 
 const createStyles = (colors) =>
     StyleSheet.create({
-        lens: {
+        magnifier: {
             position: 'absolute',
             top: spacing.sm,
             width: DIAMETER,

@@ -32,10 +32,7 @@ export default function ProcessingView({ title, image, reading, onCancel, onReta
                 </MessageView>
             )}
             {reading.status === 'failed' && (
-                <MessageView
-                    icon="alert-circle-outline"
-                    {...describeError(reading.error, RECOGNITION_FAILURE)}
-                >
+                <MessageView {...describeError(reading.error, RECOGNITION_FAILURE)}>
                     <Button label="Retry" icon="refresh" onPress={reading.retry} />
                     {onKeep && (
                         <Button label="Keep for later" variant="secondary" onPress={onKeep} />

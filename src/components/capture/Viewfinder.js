@@ -42,7 +42,7 @@ export default function Viewfinder({ isCapturing, children }) {
                 {isCapturing && (
                     <Animated.View
                         exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
-                        style={[styles.guide, styles.shutterCurtain]}
+                        style={[styles.guide, styles.captureScrim]}
                     />
                 )}
             </View>
@@ -55,5 +55,5 @@ const createStyles = (colors) =>
         area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
         frame: { overflow: 'hidden', borderRadius: radius.card },
         guide: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-        shutterCurtain: { backgroundColor: colors.scrim },
+        captureScrim: { backgroundColor: colors.scrim },
     });

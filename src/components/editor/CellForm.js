@@ -7,6 +7,9 @@ import IconButton from '../IconButton.js';
 import TextField from '../TextField.js';
 
 const MAX_FIELD_HEIGHT = 96;
+const CONFIRM_BUTTON = { label: 'Confirm', icon: 'check' };
+/** A check icon would read as entering the check mark that is suggested beside it. */
+const LEAVE_EMPTY_BUTTON = { label: 'Leave empty', icon: 'arrow-right' };
 
 /**
  * The cell's text field with Clear and Confirm; `children` lie between the field and the buttons.
@@ -32,7 +35,7 @@ export default function CellForm({
 
     const clearText = () => onChangeText('');
     const confirmText = () => onConfirm();
-    const confirmLabel = isUnread && text === '' ? 'Leave empty' : 'Confirm';
+    const confirmAppearance = isUnread && text === '' ? LEAVE_EMPTY_BUTTON : CONFIRM_BUTTON;
     return (
         <>
             <View style={styles.line}>
@@ -71,8 +74,7 @@ export default function CellForm({
                             style={styles.clearIcon}
                         />
                         <IconButton
-                            icon="check"
-                            label={confirmLabel}
+                            {...confirmAppearance}
                             color="onPrimary"
                             onPress={confirmText}
                             style={styles.confirmIcon}
@@ -90,8 +92,7 @@ export default function CellForm({
                         style={styles.clearButton}
                     />
                     <Button
-                        label={confirmLabel}
-                        icon="check"
+                        {...confirmAppearance}
                         onPress={confirmText}
                         style={styles.confirmButton}
                     />

@@ -59,7 +59,9 @@ export default function Grid({
         handleHorizontalScroll,
     } = useGridScroll(layout, selection);
     const collapse = useRowCollapse(rowRemoval, rowHeight);
-    const headShift = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
+    const pinnedAreaShift = useAnimatedStyle(() => ({
+        transform: [{ translateX: -scrollX.get() }],
+    }));
 
     const bodyRows = listIndices(mountedRange.startRow, mountedRange.endRow);
     const columns = layout.columns.slice(mountedRange.startCol, mountedRange.endCol);
@@ -113,8 +115,14 @@ export default function Grid({
                     <View style={[styles.corner, { height: columnIndexHeight }]} />
                     {pinnedRowCount > 0 && renderRowIndex(0, columnIndexHeight)}
                 </View>
-                <View style={styles.headWindow}>
-                    <Animated.View style={[styles.head, { width: layout.contentWidth }, headShift]}>
+                <View style={styles.pinnedViewport}>
+                    <Animated.View
+                        style={[
+                            styles.pinnedContent,
+                            { width: layout.contentWidth },
+                            pinnedAreaShift,
+                        ]}
+                    >
                         {columnIndexHeight > 0 && columns.map(renderColumnIndex)}
                         {pinnedRowCount > 0 && renderRow(0, columnIndexHeight)}
                     </Animated.View>
@@ -162,7 +170,7 @@ const createStyles = (colors) =>
             borderColor: colors.border,
             backgroundColor: colors.background,
         },
-        headWindow: { flex: 1, overflow: 'hidden' },
-        head: { flex: 1 },
+        pinnedViewport: { flex: 1, overflow: 'hidden' },
+        pinnedContent: { flex: 1 },
         body: { flexGrow: 1 },
     });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getFlag } from '../../sheet/analyseTable.js';
+import { findSpillCol } from '../../utilities/findSpillCol.js';
 import { getHeaderText } from './cellNames.js';
 import GridCell from './GridCell.js';
 
@@ -14,7 +15,6 @@ export default function GridRow({
     columns,
     top,
     layout,
-    findSpillCol,
     collapse,
     onCellPress,
 }) {

@@ -5,14 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
     ANIMATION_DURATION_MS,
     contentColumn,
-    MAX_BAR_FONT_SCALE,
-    MIN_TOUCH_SIZE,
     spacing,
     useThemedStyles,
 } from '../../styles/theme.js';
 import { formatCount } from '../../utilities/formatCount.js';
 import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';
+import PhotoTitleBar from '../PhotoTitleBar.js';
 import { useAnnouncement } from '../useAnnouncement.js';
 import { useBackButton } from '../useBackButton.js';
 import PhotoPage from './PhotoPage.js';
@@ -42,18 +41,7 @@ export default function PhotoViewer({ pages, selectedPageIndex, selectedBox, onC
             onAccessibilityEscape={onClose}
             style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
         >
-            <View style={[styles.bar, styles.topBar]}>
-                <IconButton icon="close" label="Close photo" color="onPhoto" onPress={onClose} />
-                <AppText
-                    role="heading"
-                    variant="heading"
-                    color="onPhoto"
-                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                    style={styles.barText}
-                >
-                    {title}
-                </AppText>
-            </View>
+            <PhotoTitleBar title={title} closeLabel="Close photo" onClose={onClose} />
             <PhotoPage
                 key={imageUri}
                 imageUri={imageUri}
@@ -61,7 +49,7 @@ export default function PhotoViewer({ pages, selectedPageIndex, selectedBox, onC
                 flaggedBoxes={flaggedBoxes}
                 selectedBox={index === selectedPageIndex ? selectedBox : null}
             />
-            <View style={[styles.bar, contentColumn]}>
+            <View style={styles.pageBar}>
                 {hasSeveralPages && (
                     <IconButton
                         icon="chevron-left"
@@ -72,7 +60,7 @@ export default function PhotoViewer({ pages, selectedPageIndex, selectedBox, onC
                         onPress={() => setIndex(index - 1)}
                     />
                 )}
-                <AppText variant="detail" color="onPhotoMuted" style={styles.barText}>
+                <AppText variant="detail" color="onPhotoMuted" style={styles.caption}>
                     {caption}
                 </AppText>
                 {hasSeveralPages && (
@@ -93,12 +81,12 @@ export default function PhotoViewer({ pages, selectedPageIndex, selectedBox, onC
 const createStyles = (colors) =>
     StyleSheet.create({
         viewer: { position: 'absolute', inset: 0, backgroundColor: colors.photoBackground },
-        bar: {
+        pageBar: {
+            ...contentColumn,
             minHeight: 56,
             flexDirection: 'row',
             alignItems: 'center',
             paddingHorizontal: spacing.sm,
         },
-        topBar: { paddingRight: spacing.sm + MIN_TOUCH_SIZE },
-        barText: { flex: 1, textAlign: 'center' },
+        caption: { flex: 1, textAlign: 'center' },
     });

@@ -1,13 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, spacing, useThemedStyles } from '../../styles/theme.js';
-import { formatCount } from '../../utilities/formatCount.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import Icon from '../Icon.js';
-
-export function describeFlaggedCount(flaggedCount) {
-    return `${formatCount(flaggedCount, 'cell')} to review`;
-}
+import { describeFlaggedCount } from './describeFlaggedCount.js';
 
 /** The counter of unreviewed flags, with the button that opens the next one. */
 export default function ReviewBar({ flaggedCount, onNextFlagged }) {

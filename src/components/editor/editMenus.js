@@ -3,7 +3,12 @@
  * `{ label, icon, edit, selection, isDestructive? }`, where `selection` applies after the edit.
  */
 import { getEditRestriction } from '../../sheet/edits.js';
-import { appendHeaderText, formatColumnLetter, getHeaderText } from './cellNames.js';
+import {
+    appendHeaderText,
+    formatCellAddress,
+    formatColumnLetter,
+    getHeaderText,
+} from './cellNames.js';
 
 const selectRow = (row) => ({ row, col: null });
 const selectColumn = (col) => ({ row: null, col });
@@ -27,7 +32,7 @@ const createRightMergeItem = (col) =>
 /** With a cell selected, the shift starts at that cell; with a row, at its first cell. */
 function createShiftItem(direction, selection) {
     const { row, col } = selection;
-    const origin = col === null ? '' : ` from ${formatColumnLetter(col)}${row + 1}`;
+    const origin = col === null ? '' : ` from ${formatCellAddress(selection)}`;
     return {
         label: `Shift cells ${direction}${origin}`,
         icon: `arrow-${direction}`,

@@ -1,4 +1,4 @@
-import { clamp } from '../../sheet/statistics.js';
+import { clamp, getSum } from '../../sheet/statistics.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/theme.js';
 
 export const MAX_MOUNTED_CELL_COUNT = 500;
@@ -19,19 +19,18 @@ const OVERSCAN_COL_COUNT = 2;
 const MAX_VISIBLE_COL_COUNT = 12;
 
 /** Covers the cell's border and the rounding of glyph advances. */
-const TEXT_SLACK = 3;
+const TEXT_WIDTH_TOLERANCE = 3;
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 /** Fits each column to its text, then stretches them all if they do not fill `bodyWidth`. */
 function getColumnWidths(columnSizes, fontSize, bodyWidth) {
     const widths = columnSizes.map(({ textWidth }) =>
         clamp(
-            Math.ceil(textWidth * fontSize) + 2 * CELL_PADDING + TEXT_SLACK,
+            Math.ceil(textWidth * fontSize) + 2 * CELL_PADDING + TEXT_WIDTH_TOLERANCE,
             Math.max(MIN_COLUMN_WIDTH, Math.ceil(bodyWidth / MAX_VISIBLE_COL_COUNT)),
             Math.floor(bodyWidth * MAX_COLUMN_WIDTH_FRACTION),
         ),
     );
-    const spareWidth = Math.max(0, bodyWidth - sum(widths));
+    const spareWidth = Math.max(0, bodyWidth - getSum(widths, (width) => width));
     return widths.map((width) => width + spareWidth / widths.length);
 }
 
@@ -39,7 +38,7 @@ function getColumnWidths(columnSizes, fontSize, bodyWidth) {
  * Leaves room for the selected cell above the keyboard: the column indices shrink, then
  * disappear, and last the header row scrolls with the others.
  */
-function fitHead(visibleHeight, rowHeight, headerRow) {
+function fitPinnedArea(visibleHeight, rowHeight, headerRow) {
     const pinnedRowCount = headerRow && visibleHeight >= 2 * rowHeight ? 1 : 0;
     const spareHeight = visibleHeight - (pinnedRowCount + 1) * rowHeight;
     const columnIndexHeight = COLUMN_INDEX_HEIGHTS.find((height) => height <= spareHeight) ?? 0;
@@ -57,7 +56,11 @@ export function computeGridLayout({ columnSizes, rowCount, headerRow, viewport, 
     const rowHeight = Math.max(MIN_TOUCH_SIZE, textHeight + spacing.sm);
     const bodyWidth = viewport.width - ROW_INDEX_WIDTH;
     const visibleHeight = viewport.height - viewport.coveredHeight;
-    const { pinnedRowCount, columnIndexHeight } = fitHead(visibleHeight, rowHeight, headerRow);
+    const { pinnedRowCount, columnIndexHeight } = fitPinnedArea(
+        visibleHeight,
+        rowHeight,
+        headerRow,
+    );
 
     let contentWidth = 0;
     const widths = getColumnWidths(columnSizes, CELL_FONT_SIZE * scale, bodyWidth);

@@ -3,8 +3,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import { lightColors } from '../../styles/palettes.js';
 import { useColors } from '../../styles/theme.js';
 
-const PAPER_ROWS = [0, 1, 2, 3, 4];
-const SCREEN_ROWS = [0, 1, 2, 3, 4];
+const ROWS = [0, 1, 2, 3, 4];
 const COLUMNS = [0, 1, 2];
 
 /** A printed table behind a phone that shows the same table as a grid. */
@@ -23,7 +22,7 @@ export default function EmptyIllustration({ height }) {
                         rx={9}
                         fill={lightColors.surface}
                     />
-                    {PAPER_ROWS.flatMap((row) =>
+                    {ROWS.flatMap((row) =>
                         COLUMNS.map((col) => (
                             <Rect
                                 key={`${row}-${col}`}
@@ -45,7 +44,7 @@ export default function EmptyIllustration({ height }) {
                     fill={lightColors.header}
                 />
                 <Rect x={113} y={46} width={84} height={3} fill={colors.accent} />
-                {SCREEN_ROWS.flatMap((row) =>
+                {ROWS.flatMap((row) =>
                     COLUMNS.map((col) => (
                         <Rect
                             key={`${row}-${col}`}

@@ -36,7 +36,10 @@ export default function SheetCard({
         sheet.title.length <= MAX_INLINE_TITLE_LENGTH;
     const isReady = sheet.status === 'ready';
     const date = formatListDate(sheet.createdAt);
-    const summary = isReady ? `${sheet.rowCount} × ${sheet.colCount}` : STATUS_LABELS[sheet.status];
+    // A status is too long to share its line with the date.
+    const summary = isReady
+        ? `${sheet.rowCount} × ${sheet.colCount} · ${date}`
+        : `${STATUS_LABELS[sheet.status]}\n${date}`;
     const badge = isReady && flaggedCount > 0 && (
         <View style={[styles.badge, !isBadgeInline && styles.stackedBadge]}>
             <AppText variant="caption" font="bold" color="flagText">
@@ -64,7 +67,7 @@ export default function SheetCard({
                         {sheet.title}
                     </AppText>
                     <AppText variant="detail" color="textMuted">
-                        {summary} · {date}
+                        {summary}
                     </AppText>
                     {!isBadgeInline && badge}
                 </View>

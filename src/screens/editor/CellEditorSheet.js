@@ -11,8 +11,8 @@ import {
     getRowLabel,
 } from '../../components/editor/cellNames.js';
 import { findCellRegion } from '../../components/editor/cellRegion.js';
+import { describeFlaggedCount } from '../../components/editor/describeFlaggedCount.js';
 import FlagReason from '../../components/editor/FlagReason.js';
-import { describeFlaggedCount } from '../../components/editor/ReviewBar.js';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
 import { getFlag } from '../../sheet/analyseTable.js';
 import { hasUnreadMarks } from '../../sheet/table.js';

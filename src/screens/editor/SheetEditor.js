@@ -7,9 +7,9 @@ import EditorNotices from '../../components/editor/EditorNotices.js';
 import EditorToolbar from '../../components/editor/EditorToolbar.js';
 import Grid from '../../components/editor/Grid.js';
 import ReviewBar from '../../components/editor/ReviewBar.js';
+import { useToast } from '../../components/ToastContext.js';
 import { useEditorActions, useEditorState } from '../../state/editor/EditorContext.js';
 import { getFlaggedCount, getTable } from '../../state/editor/editorState.js';
-import { findSpillCol } from '../../state/editor/findSpillCol.js';
 import ExportSheet from '../ExportSheet.js';
 import CellEditorSheet from './CellEditorSheet.js';
 import SheetHeader from './SheetHeader.js';
@@ -22,12 +22,12 @@ import { useTitleSuggestion } from './useTitleSuggestion.js';
 
 const HEADER_TOGGLE = { type: 'headerToggle', payload: {} };
 
-/** Returns how much of the screen's bottom lies behind a sheet of `sheetHeight` and the keyboard. */
-function useCoveredHeight(sheetHeight) {
+/** Returns how much of the screen's bottom lies behind the cell editor and the keyboard. */
+function useCoveredHeight(cellEditorHeight) {
     const keyboardHeight = useKeyboardState((state) => state.height);
     const insets = useSafeAreaInsets();
-    // The keyboard covers the sheet's bottom inset.
-    return sheetHeight + Math.max(0, keyboardHeight - insets.bottom);
+    // The keyboard covers the cell editor's bottom inset.
+    return cellEditorHeight + Math.max(0, keyboardHeight - insets.bottom);
 }
 
 /** The editor of a loaded sheet. It needs an EditorContext. Only a new scan has `initialNotices`. */
@@ -41,13 +41,14 @@ export default function SheetEditor({ sheet, initialNotices, onBack }) {
     const selection = useEditorState((state) => state.selection);
     const rowRemoval = useEditorState((state) => state.rowRemoval);
     const saveError = useEditorState((state) => state.saveError);
-    const isSheetOpen = useEditorState((state) => state.mode !== 'grid');
+    const isCellEditorVisible = useEditorState((state) => state.mode !== 'grid');
     const flaggedCount = useEditorState(getFlaggedCount);
 
     const [notices, setNotices] = useState(initialNotices ?? []);
     const [overlay, setOverlay] = useState(null);
-    const [sheetHeight, setSheetHeight] = useState(0);
-    const coveredHeight = useCoveredHeight(sheetHeight);
+    const [cellEditorHeight, setCellEditorHeight] = useState(0);
+    const coveredHeight = useCoveredHeight(cellEditorHeight);
+    const { hideToast } = useToast();
     const menus = useEditMenus();
     const addPage = useAddPage(sheet, setNotices);
     const titleSuggestion = useTitleSuggestion(sheet.id, initialNotices !== undefined);
@@ -56,6 +57,11 @@ export default function SheetEditor({ sheet, initialNotices, onBack }) {
 
     // An overlay beneath another screen would consume Android's back button.
     useEffect(() => navigation.addListener('blur', () => setOverlay(null)), [navigation]);
+
+    // A toast about the grid would cover whatever opens above the grid.
+    useEffect(() => {
+        if (isCellEditorVisible || overlay) hideToast();
+    }, [isCellEditorVisible, overlay, hideToast]);
 
     const closeOverlay = () => setOverlay(null);
 
@@ -77,22 +83,21 @@ export default function SheetEditor({ sheet, initialNotices, onBack }) {
                     saveError={saveError}
                     titleSuggestion={titleSuggestion}
                     notices={notices}
-                    isCompact={isSheetOpen}
+                    isCompact={isCellEditorVisible}
                     onDismissNotices={() => setNotices([])}
                 />
                 <Grid
                     table={table}
                     analysis={analysis}
                     columnSizes={columnSizes}
-                    findSpillCol={findSpillCol}
                     threshold={threshold}
                     selection={selection}
                     rowRemoval={rowRemoval}
-                    coveredHeight={isSheetOpen ? coveredHeight : 0}
+                    coveredHeight={isCellEditorVisible ? coveredHeight : 0}
                     onCellPress={actions.openCell}
                     onIndexPress={menus.openIndexMenu}
                 />
-                {!isSheetOpen && (
+                {!isCellEditorVisible && (
                     <>
                         <ReviewBar
                             flaggedCount={flaggedCount}
@@ -111,8 +116,8 @@ export default function SheetEditor({ sheet, initialNotices, onBack }) {
                     </>
                 )}
             </View>
-            {isSheetOpen && (
-                <CellEditorSheet onExport={openExport} onHeightChange={setSheetHeight} />
+            {isCellEditorVisible && (
+                <CellEditorSheet onExport={openExport} onHeightChange={setCellEditorHeight} />
             )}
             {overlay === 'photos' && <SheetPhotos onClose={closeOverlay} />}
             {overlay === 'export' && (

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDialogs } from '../../components/DialogContext.js';
 import {
     buildOverflowDialog,
     buildRepeatsDialog,
     describeJoin,
 } from '../../components/editor/addPageMessages.js';
+import { useToast } from '../../components/ToastContext.js';
 import { useRetryDialog } from '../../components/useRetryDialog.js';
 import { joinPage } from '../../sheet/pages/joinPage.js';
 import { createTable } from '../../sheet/table.js';
@@ -12,14 +12,16 @@ import { useEditorStore } from '../../state/editor/EditorContext.js';
 import { getTable } from '../../state/editor/editorState.js';
 import { useSheetRepository } from '../../state/LibraryContext.js';
 import { useScan } from '../../state/scan/ScanContext.js';
+import { useRouteActions } from '../useRouteActions.js';
 
 /** Returns `addPage()`, which scans another page and appends its rows as one undo step. */
 export function useAddPage(sheet, showNotices) {
-    const navigation = useNavigation();
+    const { replaceRoute } = useRouteActions();
     const repository = useSheetRepository();
     const { getState, actions } = useEditorStore();
     const { startScan, createScanFromPage } = useScan();
-    const { showDialog, showToast } = useDialogs();
+    const { showDialog } = useDialogs();
+    const { showToast } = useToast();
     const confirmRetry = useRetryDialog();
 
     function joinToSheet(page, imagePaths, removeRepeats) {
@@ -45,7 +47,7 @@ export function useAddPage(sheet, showNotices) {
 
     async function openAsNewScan(page) {
         const newSheetId = await createScanFromPage(page);
-        navigation.replace('Editor', { sheetId: newSheetId, notices: page.notices });
+        replaceRoute('Editor', { sheetId: newSheetId, notices: page.notices });
     }
 
     /** Runs `storePage`, and offers to repeat it after a failure while the page is still cached. */

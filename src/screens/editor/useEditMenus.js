@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { useDialogs } from '../../components/DialogContext.js';
 import {
     buildColumnMenu,
     buildMergeMenu,
     buildRowMenu,
 } from '../../components/editor/editMenus.js';
+import { useToast } from '../../components/ToastContext.js';
 import { useActionMenu } from '../../components/useActionMenu.js';
 import { getEditRestriction } from '../../sheet/edits.js';
 import { useEditorStore } from '../../state/editor/EditorContext.js';
@@ -25,7 +25,7 @@ function describeRestrictions(items, restrictions) {
 export function useEditMenus() {
     const { getState, actions } = useEditorStore();
     const showActionMenu = useActionMenu();
-    const { showToast } = useDialogs();
+    const { showToast } = useToast();
 
     return useMemo(() => {
         function showMenu(buildMenu) {

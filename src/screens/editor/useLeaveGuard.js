@@ -4,6 +4,7 @@ import { useDialogs } from '../../components/DialogContext.js';
 import { useEditorState, useEditorStore } from '../../state/editor/EditorContext.js';
 import { hasDraft } from '../../state/editor/editorState.js';
 import { describeError } from '../../utilities/describeError.js';
+import { useRouteActions } from '../useRouteActions.js';
 
 const LEAVE_ACTIONS = [
     { id: 'stay', label: 'Keep editing' },
@@ -14,6 +15,7 @@ const LEAVE_ACTIONS = [
 export function useLeaveGuard() {
     const navigation = useNavigation();
     const route = useRoute();
+    const { dispatchToOwnRoute } = useRouteActions();
     const store = useEditorStore();
     const { showDialog } = useDialogs();
     const hasUnsavedEdits = useEditorState((state) => state.isUnsaved || hasDraft(state));
@@ -48,7 +50,7 @@ export function useLeaveGuard() {
             resetAboveEditor(action.payload);
         } else if (!error || (await confirmLeaving(error))) {
             store.discardUnsavedEdits();
-            navigation.dispatch(action);
+            dispatchToOwnRoute(action);
         }
     });
 }

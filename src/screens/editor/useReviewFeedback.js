@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { describeFlaggedCount } from '../../components/editor/ReviewBar.js';
+import { describeFlaggedCount } from '../../components/editor/describeFlaggedCount.js';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
 import { useServices } from '../../state/ServicesContext.js';
 

@@ -11,13 +11,15 @@ import { useSheetRepository } from '../../state/LibraryContext.js';
  */
 export function useTitleSuggestion(sheetId, isNewScan) {
     const repository = useSheetRepository();
-    const { actions } = useEditorStore();
+    const { getState, actions } = useEditorStore();
     const table = useEditorState(getTable);
     const showError = useErrorDialog();
     const [isOffered, setIsOffered] = useState(isNewScan);
     const text = isOffered ? findTitleText(table) : null;
 
     function accept() {
+        // The first tap of a double tap has already changed the table.
+        if (getTable(getState()) !== table) return;
         const untitledTable = { ...table, rows: table.rows.slice(1), headerRow: true };
         actions.applyEdit({ type: 'tableReplace', payload: { table: untitledTable } }, null);
         repository.updateSheet(sheetId, { title: text }).catch(showError);

@@ -1,5 +1,5 @@
+import { findSpillCol } from '../../utilities/findSpillCol.js';
 import { findChangedCell } from './findChangedCell.js';
-import { findSpillCol } from './findSpillCol.js';
 
 /** Approximate advance widths in em. Text cannot be measured synchronously on a phone. */
 const MONO_WIDTH = 0.6;

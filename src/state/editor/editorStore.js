@@ -1,10 +1,11 @@
 import { createAutosaver } from './autosaver.js';
-import { createEditorState, editorTransitions, getTable } from './editorState.js';
+import { createEditorState, getTable } from './editorState.js';
+import { editorTransitions } from './editorTransitions.js';
 
 /**
  * Holds the state of one open sheet and saves it through `saveTable(table, flaggedCounts)`.
  * It lives outside React so that typed text can still be committed while the screen unmounts.
- * `actions` has one function per transition in editorState.js.
+ * `actions` has one function per transition in editorTransitions.js.
  */
 export function createEditorStore({ table, threshold, saveTable }) {
     const listeners = new Set();

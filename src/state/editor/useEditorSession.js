@@ -31,7 +31,10 @@ export function useEditorSession(sheetId) {
 
     useEffect(() => {
         if (loadError) return;
-        repository.loadTable(sheetId).then((table) => openTable(table), setLoadError);
+        repository
+            .loadTable(sheetId)
+            .then((table) => openTable(table))
+            .catch(setLoadError);
     }, [repository, sheetId, loadError]);
 
     useEffect(() => {

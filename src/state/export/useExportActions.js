@@ -4,6 +4,7 @@ import { buildExportFile } from '../../export/exportFile.js';
 import { describeError } from '../../utilities/describeError.js';
 import { useSheetRepository } from '../LibraryContext.js';
 import { useServices } from '../ServicesContext.js';
+import { useSingleFlight } from '../useSingleFlight.js';
 
 /** Time for the system share sheet to cover the buttons. Its promise may never settle on iOS. */
 const SHARE_LOCK_TIMEOUT_MS = 1500;
@@ -39,8 +40,6 @@ export function useExportActions({ sheetId, rows, confirmExport, showToast, onCl
     const repository = useSheetRepository();
     const [failure, setFailure] = useState(null);
     const [isSharing, setIsSharing] = useState(false);
-    // State would not do: both taps of a double tap can arrive before the next render.
-    const isLocked = useRef(false);
     const isMounted = useRef(false);
 
     useEffect(() => {
@@ -50,19 +49,16 @@ export function useExportActions({ sheetId, rows, confirmExport, showToast, onCl
         };
     }, []);
 
-    async function runAction(confirmLabel, fallbackFailure, action) {
-        if (isLocked.current) return;
-        isLocked.current = true;
+    const [runAction] = useSingleFlight(async (confirmLabel, fallbackFailure, action) => {
         setFailure(null);
         try {
             if (await confirmExport(confirmLabel)) await action();
         } catch (error) {
             setFailure(describeError(error, fallbackFailure));
         } finally {
-            isLocked.current = false;
             setIsSharing(false);
         }
-    }
+    });
 
     function completeExport(message) {
         showToast(message);

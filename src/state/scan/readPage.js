@@ -2,6 +2,7 @@ import { buildGrid } from '../../grid/buildGrid.js';
 import { decodeGreyImage, getAnalysisSize } from '../../grid/image/decodeGreyImage.js';
 import { rotateBox, rotateCorners } from '../../utilities/cropGeometry.js';
 import { listGridNotices } from '../../utilities/gridNotices.js';
+import { discardCachedImage } from './discardCachedImage.js';
 
 /** Lets a queued Cancel tap run between two long synchronous steps. */
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
@@ -35,7 +36,8 @@ async function rotatePageUpright(images, page) {
  * to null when there is no text or `signal` is aborted. For a sideways photo, the result's `image`
  * is a new cached file that the caller must delete.
  */
-export async function readPage({ recogniser, images }, { image, cropCorners, language, signal }) {
+export async function readPage(services, { image, cropCorners, language, signal }) {
+    const { recogniser, images, files } = services;
     const [lines, greyImage] = await Promise.all([
         recogniser.recognise(image.uri, language),
         loadGreyImage(images, image),
@@ -49,5 +51,10 @@ export async function readPage({ recogniser, images }, { image, cropCorners, lan
     if (signal.aborted || grid.rows.length === 0) return null;
 
     const page = { grid, image, cropCorners, notices: listGridNotices(grid) };
-    return grid.quarterTurnCount ? rotatePageUpright(images, page) : page;
+    if (grid.quarterTurnCount === 0) return page;
+
+    const uprightPage = await rotatePageUpright(images, page);
+    if (!signal.aborted) return uprightPage;
+    await discardCachedImage(files, uprightPage.image.uri);
+    return null;
 }

@@ -30,12 +30,16 @@ function createLayout({ textWidths = Array(50).fill(1), ...options } = {}) {
 const offsetArbitrary = fc.record({ x: fc.nat(4000), y: fc.nat(9000) });
 
 test('at most 500 cells are mounted at any offset, from a small phone to a large tablet', () => {
-    const property = fc.property(fc.constantFrom(...VIEWPORTS), offsetArbitrary, (viewport, at) => {
-        const layout = createLayout({ viewport });
-        const { startRow, endRow, startCol, endCol } = getMountedRange(layout, at);
-        const mountedCount = (endRow - startRow + layout.pinnedRowCount) * (endCol - startCol);
-        expect(mountedCount).toBeLessThanOrEqual(MAX_MOUNTED_CELL_COUNT);
-    });
+    const property = fc.property(
+        fc.constantFrom(...VIEWPORTS),
+        offsetArbitrary,
+        (viewport, offset) => {
+            const layout = createLayout({ viewport });
+            const { startRow, endRow, startCol, endCol } = getMountedRange(layout, offset);
+            const mountedCount = (endRow - startRow + layout.pinnedRowCount) * (endCol - startCol);
+            expect(mountedCount).toBeLessThanOrEqual(MAX_MOUNTED_CELL_COUNT);
+        },
+    );
     fc.assert(property, { seed: SEED });
 });
 
@@ -68,8 +72,8 @@ test('the header is unpinned when it would leave no room for the selected cell',
 });
 
 test('a column with longer text is wider', () => {
-    const [short, long] = createLayout({ textWidths: [2, 12] }).columns;
-    expect(long.width).toBeGreaterThan(short.width);
+    const [narrowColumn, wideColumn] = createLayout({ textWidths: [2, 12] }).columns;
+    expect(wideColumn.width).toBeGreaterThan(narrowColumn.width);
 });
 
 test('a narrow table stretches to the width of the screen', () => {

@@ -1,5 +1,5 @@
-import { parseNumber } from '../../sheet/numbers.js';
-import { isBlankCell } from '../../sheet/table.js';
+import { parseNumber } from '../sheet/numbers.js';
+import { isBlankCell } from '../sheet/table.js';
 
 /** Shorter text fits an ordinary column. */
 const MIN_SPILL_LENGTH = 12;

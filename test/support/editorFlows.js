@@ -1,44 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getTextRows } from '../../src/sheet/table.js';
 import { createFakeServices } from '../fakes/fakeServices.js';
-import { openSheet } from '../support/flows.js';
-import { flushPromises, renderApp } from '../support/renderApp.js';
-import { readStoredTable, seedSettings, seedSheet } from '../support/storedSheets.js';
-
-/** B2 is flagged for its confidence, and C4 for a letter among digits, with "6.10" suggested. */
-export const FLAGGED_ROWS = [
-    ['Item', 'Shelf', 'Price'],
-    ['Bolts', { text: 'Narth', confidence: 0.2 }, '3.40'],
-    ['Washers', 'South', '2.95'],
-    ['Hinges', 'East', '6.1O'],
-    ['Brackets', 'West', '1.85'],
-];
-
-/** Returns rows of distinct numbers below a header row. */
-export function createNumberRows(rowCount, colCount) {
-    return Array.from({ length: rowCount }, (_, row) =>
-        Array.from({ length: colCount }, (_, col) =>
-            row === 0
-                ? `Sensor ${col + 1}`
-                : String(10000 + ((row * 7919 + col * col * 31) % 9973)),
-        ),
-    );
-}
+import { openSheet } from './flows.js';
+import { flushPromises, renderApp } from './renderApp.js';
+import { readStoredTable, seedSheet } from './storedSheets.js';
 
 /** Stores a sheet titled "Supplies", launches the app and opens it. Returns `services`, `sheet`. */
-export async function openEditor({ settings, ...sheetOptions } = {}) {
+export async function openEditor(sheetOptions) {
     const services = createFakeServices();
     const sheet = await seedSheet(services, sheetOptions);
-    if (settings) await seedSettings(services, settings);
     await renderApp(services);
     await openSheet(sheet.title);
     return { services, sheet };
-}
-
-/** Like waitFor, then runs inside act the effects that a save has left pending meanwhile. */
-export async function waitUntil(assertion) {
-    await waitFor(assertion);
-    await flushPromises();
 }
 
 /** `address` is a spreadsheet address such as "B2". */
@@ -55,6 +28,11 @@ export async function pressCell(address) {
 /** Replaces the text in the open cell editor. */
 export async function typeText(text) {
     fireEvent.changeText(getCellField(), text);
+    await flushPromises();
+}
+
+export async function pressReturnKey() {
+    fireEvent(getCellField(), 'submitEditing');
     await flushPromises();
 }
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { SUPPLY_ROWS } from '../fixtures/tables.js';
-import { createLines } from '../support/createLines.js';
-import { flushPromises, pressButton } from '../support/renderApp.js';
-import { readStoredSheets } from '../support/storedSheets.js';
-import { openEditor, waitUntil } from './editorSupport.js';
+import { createLines } from './createLines.js';
+import { openEditor } from './editorFlows.js';
+import { flushPromises, pressButton, waitUntil } from './renderApp.js';
+import { readStoredSheets } from './storedSheets.js';
 
 export const [HEADER] = SUPPLY_ROWS;
 export const NEW_ROWS = [
@@ -13,16 +13,21 @@ export const NEW_ROWS = [
 ];
 export const JOINED_ROWS = [...SUPPLY_ROWS, ...NEW_ROWS];
 
-/** Runs Add page up to the result of reading a photo with the given recognised `lines`. */
-export async function readLines(services, lines) {
-    services.recogniser.lines = lines;
+/** From the editor, picks a photo for another page and stops on Crop. */
+export async function openCropForPage() {
     await pressButton('Add page');
     await pressButton('Choose photo');
+}
+
+/** Runs Add page up to the result of reading a photo with the given recognised `lines`. */
+export async function scanPage(services, lines) {
+    services.recogniser.lines = lines;
+    await openCropForPage();
     await pressButton('Read table');
 }
 
 export async function addPage(services, rows) {
-    await readLines(services, createLines(rows));
+    await scanPage(services, createLines(rows));
     await waitUntil(() => screen.getByText(/ added$/));
 }
 

@@ -5,15 +5,22 @@ import { createTable, getColCount, getTextRows } from '../../../src/sheet/table.
 import { measureColumns } from '../../../src/state/editor/columnSizes.js';
 import {
     createEditorState,
-    editorTransitions,
     getFlaggedCount,
     getTable,
 } from '../../../src/state/editor/editorState.js';
+import { editorTransitions } from '../../../src/state/editor/editorTransitions.js';
 
 const SEED = 20;
-const { applyEdit, closeCellEditor, confirmCell, moveSelection, openCell, redo } =
-    editorTransitions;
-const { setDraftText, undo } = editorTransitions;
+const {
+    applyEdit,
+    closeCellEditor,
+    confirmCell,
+    moveSelection,
+    openCell,
+    redo,
+    setDraftText,
+    undo,
+} = editorTransitions;
 const A2 = { row: 1, col: 0 };
 
 function createState() {
@@ -45,8 +52,8 @@ test('redo restores typed text that undo took back', () => {
 
 test('undo selects the cell that it changed', () => {
     const edited = confirmCell(typeInCell(createState(), A2, 'Rye'));
-    const elsewhere = closeCellEditor(openCell(edited, { row: 3, col: 1 }));
-    expect(undo(elsewhere).selection).toEqual(A2);
+    const otherCellSelected = closeCellEditor(openCell(edited, { row: 3, col: 1 }));
+    expect(undo(otherCellSelected).selection).toEqual(A2);
 });
 
 test('undoing a structural edit clears the selection, whose indices have moved', () => {
