@@ -40,6 +40,10 @@ async function createSheet(storage, { title, image, cropCorners = null }) {
 async function updateSheet({ recordStore }, sheetId, { title = '', status, lastExportedAt }) {
     const previousRecord = recordStore.getRecord(sheetId);
     const previous = previousRecord.sheet;
+    if (status === 'failed' && previous.status === 'processing') {
+        // Holds even if a full disk rejects the write, since the next launch sets the same status.
+        recordStore.cacheRecord(patchSheetRecord(previousRecord, { status }));
+    }
     const nextTitle = normaliseTitle(title) || previous.title;
     const record = patchSheetRecord(previousRecord, {
         title: nextTitle,

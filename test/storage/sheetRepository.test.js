@@ -144,6 +144,13 @@ describe('updateSheet', () => {
         expect(updatedSheet).toEqual({ ...sheet, lastExportedAt });
     });
 
+    test('lists a scan as failed even when that status cannot be written', async () => {
+        const { id } = await createProcessingSheet(repository);
+        device.keyValueStore.isFull = true;
+        await expect(repository.updateSheet(id, { status: 'failed' })).rejects.toThrow();
+        expect(repository.getSheets()[0].status).toBe('failed');
+    });
+
     test('leaves the list unchanged when the write fails', async () => {
         const { id } = await createReadySheet(repository);
         device.keyValueStore.isFull = true;
