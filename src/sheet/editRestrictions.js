@@ -4,8 +4,8 @@ import { isSplittableText } from './splitColumn.js';
 import { getColCount, isBlankCell } from './table.js';
 
 const CELL_LIMIT_TEXT = `${MAX_CELL_LENGTH} characters`;
-const ROW_LIMIT_REASON = `A sheet holds at most ${MAX_ROW_COUNT} rows`;
-const COL_LIMIT_REASON = `A sheet holds at most ${MAX_COL_COUNT} columns`;
+const ROW_LIMIT_REASON = `A scan holds at most ${MAX_ROW_COUNT} rows`;
+const COL_LIMIT_REASON = `A scan holds at most ${MAX_COL_COUNT} columns`;
 const MERGE_LENGTH_REASON = `A merged cell would be longer than ${CELL_LIMIT_TEXT}`;
 
 function exceedsLengthWhenMerged(first, second) {
@@ -57,9 +57,9 @@ const RESTRICTIONS = {
     cellEdit: (table, { text }) =>
         text.length > MAX_CELL_LENGTH ? `A cell holds at most ${CELL_LIMIT_TEXT}` : null,
     rowInsert: (table) => (table.rows.length >= MAX_ROW_COUNT ? ROW_LIMIT_REASON : null),
-    rowDelete: (table) => (table.rows.length <= 1 ? 'A sheet needs at least one row' : null),
+    rowDelete: (table) => (table.rows.length <= 1 ? 'A scan needs at least one row' : null),
     colInsert: (table) => (getColCount(table) >= MAX_COL_COUNT ? COL_LIMIT_REASON : null),
-    colDelete: (table) => (getColCount(table) <= 1 ? 'A sheet needs at least one column' : null),
+    colDelete: (table) => (getColCount(table) <= 1 ? 'A scan needs at least one column' : null),
     merge: getMergeRestriction,
     rowMerge: getRowMergeRestriction,
     colSplit: getSplitRestriction,

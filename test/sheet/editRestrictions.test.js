@@ -13,17 +13,17 @@ const TABLES = {
 };
 
 test.each([
-    ['rowInsert', 'the most rows', { row: 0 }, 'A sheet holds at most 200 rows'],
-    ['colInsert', 'the most columns', { col: 0 }, 'A sheet holds at most 50 columns'],
-    ['colSplit', 'the most columns', { col: 0 }, 'A sheet holds at most 50 columns'],
+    ['rowInsert', 'the most rows', { row: 0 }, 'A scan holds at most 200 rows'],
+    ['colInsert', 'the most columns', { col: 0 }, 'A scan holds at most 50 columns'],
+    ['colSplit', 'the most columns', { col: 0 }, 'A scan holds at most 50 columns'],
     [
         'rowShift',
         'the most columns',
         { row: 0, direction: 'right' },
-        'A sheet holds at most 50 columns',
+        'A scan holds at most 50 columns',
     ],
-    ['rowDelete', 'one cell', { row: 0 }, 'A sheet needs at least one row'],
-    ['colDelete', 'one cell', { col: 0 }, 'A sheet needs at least one column'],
+    ['rowDelete', 'one cell', { row: 0 }, 'A scan needs at least one row'],
+    ['colDelete', 'one cell', { col: 0 }, 'A scan needs at least one column'],
     ['merge', 'one cell', { col: 0 }, 'There is no column to the right'],
     ['rowMerge', 'one cell', { row: 0 }, 'There is no row above'],
     ['colSplit', 'one cell', { col: 0 }, 'No cell in this column has two parts'],
