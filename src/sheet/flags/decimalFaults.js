@@ -7,7 +7,7 @@ import { getMedian } from '../statistics.js';
 const MIN_REGULAR_COUNT = 3;
 const MIN_REGULAR_SHARE = 0.75;
 /** With this many regular numbers, a single exception is suspect whatever its size. */
-const MIN_UNANIMOUS_COUNT = 5;
+const MIN_UNANIMOUS_COUNT = 4;
 /** Several integers may be values whose trailing zeros are not printed, so they get more range. */
 const MIXED_RANGE_FACTOR = 2;
 /** Printed without a decimal even where the other values have one. */

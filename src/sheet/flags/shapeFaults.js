@@ -13,6 +13,8 @@ const MIN_FIXED_LENGTH = 5;
 const MIN_FIXED_RUN_LENGTH = 4;
 /** Among this many codes of one length, another length is suspect whatever its value. */
 const MIN_CONCLUSIVE_COUNT = 20;
+/** A few values understate the range of a column, so it extends by this many times their spread. */
+const RANGE_MARGIN_FACTOR = 2;
 const SEPARATOR = /[.,:;/\s-]/;
 
 /** Returns the character that `character` stands for where the shape has `symbol`, or null. */
@@ -61,7 +63,7 @@ function continuesRange(text, regularTexts) {
     const max = getMax(regularRuns, Number);
     const value = Number(runs[index]);
     const isPadded = [runs[index], ...regularRuns].some((run) => run.startsWith('0'));
-    return !isPadded && Math.max(min - value, value - max) <= max - min;
+    return !isPadded && Math.max(min - value, value - max) <= (max - min) * RANGE_MARGIN_FACTOR;
 }
 
 /** Tests whether a character was lost from `text` or added to it. */

@@ -15,6 +15,8 @@ const LETTER_BY_DIGIT = { 0: 'o', 1: 'l', 5: 's' };
  * "ltr" and "ltd" are abbreviations.
  */
 const L_FOR_CAPITAL_I = /(^|[\s(])l(?!t[dr])(?=[cdfgmnprstv][a-z]{2})/;
+/** An amount with cents, or a percentage, in which any zero may be a letter O. */
+const AMOUNT = /^[-$£€]?\d[\dO.,]{0,15}(?:[.,][\dO]{2}|%)$/;
 const ADDRESS = /@|:\/\/|www\./;
 
 function hasUnbalancedBrackets(text) {
@@ -61,6 +63,19 @@ function findMisreadCapitalI(text) {
     };
 }
 
+function findLetterInAmount(text) {
+    if (!AMOUNT.test(text) || !text.includes('O')) {
+        return null;
+    }
+    const suggestion = text.replace(/O/g, '0');
+    return { reason: 'letterInNumber', message: 'A letter O in a number', suggestion };
+}
+
 export function findTextFault(text) {
-    return findDigitInWord(text) ?? findMisreadCapitalI(text) ?? findBracketFault(text);
+    return (
+        findLetterInAmount(text) ??
+        findDigitInWord(text) ??
+        findMisreadCapitalI(text) ??
+        findBracketFault(text)
+    );
 }

@@ -17,6 +17,8 @@ test.each([
     ['Delvered', STATUSES, 'nearDuplicate', 'Delivered'],
     ['lowa', STATES, 'misreadLetter', 'Iowa'],
     ['Northern lreland', [], 'misreadLetter', 'Northern Ireland'],
+    ['£4.O0', ['Free', 'Not permitted'], 'letterInNumber', '£4.00'],
+    ['4O%', [], 'letterInNumber', '40%'],
     ['C0ffee beans', [], 'digitInWord', 'Coffee beans'],
     ['Phenols (as total C', [], 'unbalancedBracket', null],
 ])('%s among %j is flagged as %s with suggestion %s', (text, others, reason, suggestion) => {
@@ -31,7 +33,8 @@ test.each([
         ['SK-5448', 'SK-8418', 'SK-2634', 'SK-1497', 'SK-3692', 'SK-683', 'SK-556'],
     ],
     ['serial numbers that gain a digit', ['INV-998', 'INV-1000', 'INV-1001', 'INV-1003']],
-    ['one shorter unpadded code', ['1223-70-8', '7440-43-9', '7439-92-1', '271-13-2']],
+    ['one shorter unpadded code', ['1223-70-8', '1799-61-4', '1586-95-9', '271-13-2']],
+    ['codes that start with an O and look like amounts', ['O10.11', 'J45.20', 'E11.65']],
     ['half-open intervals', ['[0, 10)', '(10, 20]']],
     ['abbreviations that start with an l', ['5 ltrs', 'Silva ltda']],
     ['one-letter variants that look alike', ['Type D', 'Type D', 'Type D', 'Type O']],
