@@ -37,7 +37,7 @@ export async function openScan(page, title) {
 }
 
 /** From the Source sheet, picks a sample photo, which opens Crop. */
-export async function chooseSample(page, sampleId) {
+async function chooseSample(page, sampleId) {
     await pressControl(page, 'Choose photo');
     await pressControl(page, getSample(sampleId).label);
 }

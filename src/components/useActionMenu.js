@@ -54,7 +54,7 @@ function renderIcon({ label, icon, isDestructive }) {
 
 /** iOS shows its native action sheet and ignores these options. */
 function getAndroidAppearance(colors, insets, { height, fontScale }) {
-    // The library's rows have a fixed height and no font scale limit, so the size is reduced instead.
+    // The library's rows have a fixed height and no font scale limit, so the size is reduced.
     const fontSize = textVariants.body.fontSize * Math.min(1, MAX_BAR_FONT_SCALE / fontScale);
     return {
         destructiveColor: colors.danger,

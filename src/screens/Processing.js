@@ -58,7 +58,7 @@ export default function Processing({ navigation, route }) {
         if (reading.status !== 'noText') repository.deleteSheet(sheet.id).catch(showError);
     }
 
-    // A new scan that does not fit on the disk is not created, but one from the list already exists.
+    // A failed write discards a new scan, but never one that was already in the list.
     const isFromList = sheet.status === 'failed';
     const canKeep =
         reading.status === 'failed' &&

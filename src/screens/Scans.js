@@ -15,13 +15,24 @@ import { contentColumn, spacing } from '../styles/theme.js';
 import { formatCount } from '../utilities/formatCount.js';
 import { createSheetSearch } from '../utilities/sheetSearch.js';
 
+/** Returns `[query, setQuery]`. A new sheet clears the query, which might otherwise hide it. */
+function useSearchQuery(sheetCount) {
+    const [query, setQuery] = useState('');
+    const [previousSheetCount, setPreviousSheetCount] = useState(sheetCount);
+    if (sheetCount !== previousSheetCount) {
+        setPreviousSheetCount(sheetCount);
+        if (sheetCount > previousSheetCount) setQuery('');
+    }
+    return [query, setQuery];
+}
+
 export default function Scans({ navigation }) {
     const repository = useSheetRepository();
     const sheets = useSheets();
     const { settings } = useSettings();
     const { startScan } = useScan();
     const { showToast } = useToast();
-    const [query, setQuery] = useState('');
+    const [query, setQuery] = useSearchQuery(sheets.length);
     const searchSheets = useMemo(() => createSheetSearch(sheets), [sheets]);
     const matchingSheets = useMemo(() => searchSheets(query), [searchSheets, query]);
     const unreadableCount = repository.getUnreadableCount();
@@ -39,14 +50,8 @@ export default function Scans({ navigation }) {
     );
     const actions = useSheetActions({ repository, onOpen: openSheet });
 
-    function handleNewScan() {
-        // A filter left in place would hide the new sheet.
-        setQuery('');
-        startScan();
-    }
-
     function renderContent() {
-        if (sheets.length === 0) return <EmptyLibrary onNewScan={handleNewScan} />;
+        if (sheets.length === 0) return <EmptyLibrary onNewScan={() => startScan()} />;
         if (matchingSheets.length === 0) {
             return <NoSearchResults query={query} onClear={() => setQuery('')} />;
         }
@@ -55,7 +60,7 @@ export default function Scans({ navigation }) {
                 sheets={matchingSheets}
                 threshold={settings.threshold}
                 actions={actions}
-                onNewScan={handleNewScan}
+                onNewScan={() => startScan()}
             />
         );
     }

@@ -124,3 +124,23 @@ test('a background scan reports its dropped rows', async () => {
 
     expect(await screen.findByText(/^3 rows left out/)).toBeOnTheScreen();
 });
+
+test('renaming a background scan that then has no text offers no retry', async () => {
+    const { services, finishScan } = await startBackgroundScan();
+    services.recogniser.lines = [];
+    await typeTitle('Hardware');
+
+    await finishScan();
+
+    await screen.findByText('This scan is gone');
+    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
+});
+
+test('a background scan that meets a full disk is listed as failed', async () => {
+    const { services, finishScan } = await startBackgroundScan();
+    services.keyValueStore.isFull = true;
+
+    await finishScan();
+
+    expect(await findSheetRow('Scan .*Couldn’t be read')).toBeOnTheScreen();
+});

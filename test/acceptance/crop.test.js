@@ -121,3 +121,12 @@ test('the photo can be read once there is space again', async () => {
 
     expect(await screen.findByText('5 rows × 3 columns')).toBeOnTheScreen();
 });
+
+test('a photo that cannot be copied in shows Not enough space', async () => {
+    const { images } = await renderApp();
+    images.importImage.mockRejectedValue(new Error('The file system is full.'));
+
+    await openCrop();
+
+    expect(screen.getByText('Not enough space')).toBeOnTheScreen();
+});

@@ -58,7 +58,7 @@ describe('review', () => {
     test('a cell with unread marks asks for the text in the photo', async () => {
         await openEditor({ rows: [['Bolts', { text: '', confidence: 0 }]], headerRow: false });
         await pressButton('Column B, row 1, not read, needs review');
-        expect(getCellField()).toHaveProp('placeholder', 'Type what you see');
+        expect(getCellField()).toHaveProp('placeholder', expect.stringMatching(/^Type /));
     });
 
     test('one tap applies a suggestion and confirms the cell', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { decodeText, getValueRows, readWorksheet } from '../export/readers.js';
 import { SUPPLY_ROWS } from '../fixtures/tables.js';
@@ -18,7 +18,9 @@ const ROWS_WITH_THREE_FLAGS = [
 ];
 
 async function shareWorksheet(services) {
-    return readWorksheet((await shareFile(services)).bytes);
+    const { bytes } = await shareFile(services);
+    // Parsing takes several turns of the event loop, in which the app's timers fire.
+    return act(() => readWorksheet(bytes));
 }
 
 test('acceptance check 4: CSV quoting', async () => {

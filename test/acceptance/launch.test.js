@@ -77,3 +77,16 @@ test('a render error offers a way back to Scans', async () => {
 
     expect(screen.getByText('No scans yet')).toBeOnTheScreen();
 });
+
+test('Delete all scans removes the report of an unreadable record', async () => {
+    const services = createFakeServices();
+    services.keyValueStore.entries.set(getSheetKey('damaged'), '{"version":1,"she');
+    await renderApp(services);
+    await selectTab('Settings');
+
+    await pressButton('Delete all scans');
+    await pressButton('Delete all');
+    await selectTab('Scans');
+
+    expect(screen.queryByText('1 scan can’t be opened')).not.toBeOnTheScreen();
+});

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../fakes/fakeServices.js';
 import { pressBackButton } from '../support/deviceEvents.js';
 import { findSheetRow, scanPhoto } from '../support/flows.js';
-import { flushPromises, pressButton, renderApp, restartApp } from '../support/renderApp.js';
-import { expectNothingStored } from '../support/storedSheets.js';
+import {
+    flushPromises,
+    pressButton,
+    renderApp,
+    restartApp,
+    waitUntil,
+} from '../support/renderApp.js';
+import { expectNothingStored, seedSettings } from '../support/storedSheets.js';
 
 describe('without text', () => {
     async function scanBlankWall() {
@@ -54,6 +61,21 @@ describe('while recognition is slow', () => {
         await flushPromises();
 
         expect(screen.getByText('No scans yet')).toBeOnTheScreen();
+        await expectNothingStored(services);
+    });
+
+    test('Cancel during the write of the table leaves nothing', async () => {
+        const { services, resume } = await startSlowScan();
+        let finishWrite;
+        const setItem = jest.spyOn(services.keyValueStore, 'setItem');
+        setItem.mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+        resume();
+        await waitUntil(() => expect(setItem).toHaveBeenCalled());
+
+        await pressButton('Cancel');
+        finishWrite();
+        await flushPromises();
+
         await expectNothingStored(services);
     });
 
@@ -127,4 +149,17 @@ describe('after the recogniser throws', () => {
 
         expect(await findSheetRow('Scan ')).toHaveAccessibleName(/Couldn’t be read/);
     });
+});
+
+test('with "keep photos" off, leaving a failed scan deletes it with its photo', async () => {
+    const services = createFakeServices();
+    await seedSettings(services, { keepImages: false });
+    services.recogniser.error = new Error('Recognition failed.');
+    await renderApp(services);
+    await scanPhoto();
+    await screen.findByText('Couldn’t read this photo');
+
+    await pressBackButton();
+
+    await expectNothingStored(services);
 });

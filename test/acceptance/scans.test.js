@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/fakeServices.js';
 import { pressBackButton } from '../support/deviceEvents.js';
-import { findSheetRow, querySheetRows, shareImage } from '../support/flows.js';
+import { findSheetRow, querySheetRows, shareImage, waitForEditor } from '../support/flows.js';
 import { pressButton, renderApp, selectMenuAction } from '../support/renderApp.js';
 import { readStoredSheets, seedSettings, seedSheet } from '../support/storedSheets.js';
 
@@ -78,8 +78,9 @@ describe('a failed scan', () => {
 
 describe('search', () => {
     async function searchLibrary(query) {
-        await renderLibrary([{ title: 'Café prices' }, { title: 'Bolt prices' }]);
+        const services = await renderLibrary([{ title: 'Café prices' }, { title: 'Bolt prices' }]);
         fireEvent.changeText(screen.getByLabelText('Search by title'), query);
+        return services;
     }
 
     test('filters by title', async () => {
@@ -92,6 +93,16 @@ describe('search', () => {
         await searchLibrary('timetable');
 
         expect(screen.getByText('No scans found')).toBeOnTheScreen();
+    });
+
+    test('does not hide a scan that was shared meanwhile', async () => {
+        await shareImage(await searchLibrary('prices'));
+        await pressButton('Read table');
+        await waitForEditor();
+
+        await pressButton('Back');
+
+        expect(querySheetRows('Scan ')).toHaveLength(1);
     });
 
     test('Clear search restores the list', async () => {

@@ -35,6 +35,7 @@ export default function CellForm({
 
     const clearText = () => onChangeText('');
     const confirmText = () => onConfirm();
+    const unreadPlaceholder = isCompact ? 'Type it in' : 'Type what you see';
     const confirmAppearance = isUnread && text === '' ? LEAVE_EMPTY_BUTTON : CONFIRM_BUTTON;
     return (
         <>
@@ -45,7 +46,7 @@ export default function CellForm({
                         label="Cell text"
                         isLabelHidden
                         value={text}
-                        placeholder={isUnread ? 'Type what you see' : 'Empty cell'}
+                        placeholder={isUnread ? unreadPlaceholder : 'Empty cell'}
                         maxLength={MAX_CELL_LENGTH}
                         multiline={isMultiline}
                         // On mount, Android runs focus() before the view is attached, and shows no

@@ -18,7 +18,7 @@ export function getHeaderText(table, { row, col }) {
     return table.headerRow && row !== 0 ? table.rows[0][col].text : '';
 }
 
-/** Returns the first text with a letter to the left of a cell, which says whose row it is, or ''. */
+/** Returns the first text with a letter to the left of a cell, which identifies its row, or ''. */
 export function getRowLabel(table, { row, col }) {
     return table.rows[row].slice(0, col).find((cell) => /\p{L}/u.test(cell.text))?.text ?? '';
 }

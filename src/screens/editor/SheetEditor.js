@@ -30,7 +30,7 @@ function useCoveredHeight(cellEditorHeight) {
     return cellEditorHeight + Math.max(0, keyboardHeight - insets.bottom);
 }
 
-/** The editor of a loaded sheet. It needs an EditorContext. Only a new scan has `initialNotices`. */
+/** The editor of the sheet in EditorContext. Only a new scan has `initialNotices`. */
 export default function SheetEditor({ sheet, initialNotices, onBack }) {
     const navigation = useNavigation();
     const actions = useEditorActions();

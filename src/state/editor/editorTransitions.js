@@ -81,7 +81,7 @@ function confirmCell(state, suggestion) {
         : { ...confirmed, mode: 'grid' };
 }
 
-/** The Return key: confirms, and outside a review goes on to the cell below, as a spreadsheet does. */
+/** The Return key: confirms, and outside a review opens the cell below. */
 function submitCell(state) {
     const confirmed = confirmCell(state);
     if (state.mode !== 'edit') return confirmed;
