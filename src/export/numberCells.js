@@ -1,5 +1,6 @@
-/** Decides which cells "Store numbers as numbers" converts. A doubtful cell stays text. */
+/** Decides which cells "Store numbers as numbers" converts. An uncertain cell stays text. */
 import { chooseDecimalSeparator, parseNumberCandidates, selectNumber } from '../sheet/numbers.js';
+import { buildNumberFormat } from './numberFormat.js';
 import { countColumns } from './textRows.js';
 
 const MAX_EXCEL_DIGIT_COUNT = 15;
@@ -10,12 +11,12 @@ const ZERO_PADDED_CODE_PATTERN = /^0\d+$/;
 const DIGITS_PATTERN = /^\d+$/;
 
 /** Returns null where the column uses both separators, since a majority could misread "1,234". */
-function findUnanimousSeparator(candidatesList) {
+function findConsistentSeparator(candidatesList) {
     const separator = chooseDecimalSeparator(candidatesList);
-    const isUnanimous = candidatesList.every(
+    const isConsistent = candidatesList.every(
         (candidates) => !candidates || selectNumber(candidates, separator),
     );
-    return isUnanimous ? separator : null;
+    return isConsistent ? separator : null;
 }
 
 /** Digits as long as a zero-padded code of the same column are a code too: 00742 and 10442. */
@@ -47,7 +48,7 @@ function resolveAmbiguity(candidates, separator, ambiguousReading) {
 /** Returns, per text, the parsed quantity, or null for a code, a bound or any other text. */
 function parseColumn(texts, ambiguousReading) {
     const candidatesList = texts.map(parseNumberCandidates);
-    const separator = findUnanimousSeparator(candidatesList);
+    const separator = findConsistentSeparator(candidatesList);
     const isCode = createCodeMatcher(texts);
     return texts.map((text, row) => {
         const number = resolveAmbiguity(candidatesList[row], separator, ambiguousReading);
@@ -64,27 +65,6 @@ function parseColumns(rows, { headerRow, ambiguousReading = 'text' }) {
         const texts = bodyRows.map((rowTexts) => rowTexts[col]?.trim() ?? '');
         return parseColumn(texts, ambiguousReading);
     });
-}
-
-function quoteLiteral(text) {
-    return text ? `"${text.replace(/\s+/g, ' ')}"` : '';
-}
-
-/** Returns the Excel format that shows `number` as printed, in the reader's own separators. */
-function buildNumberFormat(number, text) {
-    const section =
-        quoteLiteral(number.prefix) +
-        (number.isGrouped ? '#,##0' : '0') +
-        (number.decimalCount > 0 ? `.${'0'.repeat(number.decimalCount)}` : '') +
-        (number.isPercent ? '%' : '') +
-        quoteLiteral(number.suffix);
-    if (number.negativeStyle === 'parentheses') {
-        return `${section};\\(${section}\\)`;
-    }
-    if (number.negativeStyle === 'trailing') {
-        return `${section};${section}\\-`;
-    }
-    return text.includes('+') ? `\\+${section};\\-${section}` : section;
 }
 
 function getStoredValue({ value, isPercent }) {

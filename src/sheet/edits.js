@@ -68,8 +68,8 @@ function shiftRowLeft(table, row, col) {
 /** Inserts a blank cell at `col`. The table gains a column if the row's last cell is in use. */
 function shiftRowRight(table, row, col) {
     const colCount = getColCount(table);
-    const hasRoom = isBlankCell(table.rows[row][colCount - 1]);
-    const target = hasRoom ? table : insertCol(table, { col: colCount });
+    const hasBlankLastCell = isBlankCell(table.rows[row][colCount - 1]);
+    const target = hasBlankLastCell ? table : insertCol(table, { col: colCount });
     return spliceRows(
         target,
         row,

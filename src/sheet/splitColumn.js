@@ -79,7 +79,7 @@ export function isSplittableText(text) {
     return /\S\s+\S/.test(text) || hasBothParts(splitAfterNumber(text.trim()));
 }
 
-/** Returns the one of `strategies` that splits most `texts`, the earliest on a tie, or undefined. */
+/** Returns the strategy that splits most `texts`, the earliest on a tie, or undefined. */
 function findBestStrategy(strategies, texts) {
     const shares = strategies.map(({ splitText }) => getShare(texts.map(splitText), hasBothParts));
     const bestShare = Math.max(...shares);

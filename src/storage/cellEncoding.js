@@ -1,16 +1,13 @@
 import { EMPTY_CELL } from '../sheet/table.js';
 import { StorageError } from './errors.js';
 import { parseRecord, serialiseRecord } from './format.js';
-
-/** Android writes a larger AsyncStorage value but cannot read it back (2 MB cursor window). */
-export const MAX_VALUE_BYTE_COUNT = 1900000;
+import { isTooLarge, MAX_VALUE_BYTE_COUNT } from './valueSize.js';
 
 /** Box coordinates are stored as integers; one unit is 0.4 px of the largest stored image. */
 const BOX_SCALE = 10000;
 const ENCODED_EMPTY_CELL = 0;
 const FIELD_COUNT_WITHOUT_BOX = 4;
 const FIELD_COUNT_WITH_BOX = 8;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 function encodeCell({ text, confidence, reviewed, pageIndex, bbox }) {
     if (bbox) {
@@ -61,27 +58,6 @@ function isEncodedCell(fields) {
 
 function isEncodedRow(row, colCount) {
     return Array.isArray(row) && row.length === colCount && row.every(isEncodedCell);
-}
-
-/**
- * Returns an upper bound on the UTF-8 length of `json`: a surrogate pair counts as 6 bytes, its
- * size in modified UTF-8. Only non-ASCII runs are visited.
- */
-function countUtf8Bytes(json) {
-    let byteCount = json.length;
-    for (const run of json.match(/[\u0080-\uffff]+/g) ?? []) {
-        for (let index = 0; index < run.length; index++) {
-            byteCount += run.charCodeAt(index) < 0x800 ? 1 : 2;
-        }
-    }
-    return byteCount;
-}
-
-function isTooLarge(json) {
-    return (
-        json.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTE_COUNT &&
-        countUtf8Bytes(json) > MAX_VALUE_BYTE_COUNT
-    );
 }
 
 /** Serialises Cell[][]. Throws SHEET_TOO_LARGE when the result exceeds MAX_VALUE_BYTE_COUNT. */

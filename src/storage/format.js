@@ -1,8 +1,8 @@
 /** The key names, image names and version of the stored format. See docs/storage.md. */
 
-export const FORMAT_VERSION = 1;
 export const SETTINGS_KEY = 'settings';
 
+const FORMAT_VERSION = 1;
 const SHEET_KEY_PREFIX = 'sheet:';
 const CELLS_KEY_PREFIX = 'cells:';
 

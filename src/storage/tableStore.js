@@ -1,3 +1,4 @@
+import { getColCount } from '../sheet/table.js';
 import { decodeCells, encodeCells } from './cellEncoding.js';
 import { deferFailureToLaunch, runRead, runWrite } from './errors.js';
 import { getCellsKey, getSheetIdFromImagePath } from './format.js';
@@ -40,7 +41,7 @@ export async function writeTable(storage, sheetId, table, flaggedCounts) {
     const { sheet } = patchSheetRecord(previousRecord, {
         updatedAt: new Date().toISOString(),
         rowCount: rows.length,
-        colCount: rows[0]?.length ?? 0,
+        colCount: getColCount(table),
         status: 'ready',
         headerRow,
         imagePaths,

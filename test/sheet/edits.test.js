@@ -4,7 +4,7 @@ import { buildTable, patchCell, UNREAD } from './tableBuilders.js';
 
 const table = buildTable(['a | b | c', 'd | e | f']);
 
-const edit = (source, type, payload) => applyEdit(source, { type, payload });
+const performEdit = (source, type, payload) => applyEdit(source, { type, payload });
 const getLines = (source) => getTextRows(source).map((texts) => texts.join('|'));
 
 test.each([
@@ -16,51 +16,53 @@ test.each([
     ['merge', { col: 1 }, ['a|b c', 'd|e f']],
     ['rowMerge', { row: 1 }, ['a d|b e|c f']],
 ])('%s with %j rearranges the texts', (type, payload, expected) => {
-    expect(getLines(edit(table, type, payload))).toEqual(expected);
+    expect(getLines(performEdit(table, type, payload))).toEqual(expected);
 });
 
 test('headerToggle switches the header row', () => {
-    expect(edit(table, 'headerToggle', {}).headerRow).toBe(false);
+    expect(performEdit(table, 'headerToggle', {}).headerRow).toBe(false);
 });
 
 test('tableReplace gives the new table', () => {
     const replacement = buildTable(['x']);
-    expect(edit(table, 'tableReplace', { table: replacement })).toBe(replacement);
+    expect(performEdit(table, 'tableReplace', { table: replacement })).toBe(replacement);
 });
 
 test('an unknown edit type throws', () => {
-    expect(() => edit(table, 'sort', {})).toThrow('Unknown edit.type: sort');
+    expect(() => performEdit(table, 'sort', {})).toThrow('Unknown edit.type: sort');
 });
 
 test('a restricted edit throws', () => {
-    expect(() => edit(table, 'rowMerge', { row: 0 })).toThrow('There is no row above');
+    expect(() => performEdit(table, 'rowMerge', { row: 0 })).toThrow('There is no row above');
 });
 
 describe('cellEdit', () => {
-    const doubtfulTable = patchCell(table, 1, 1, { confidence: 0.2 });
+    const uncertainTable = patchCell(table, 1, 1, { confidence: 0.2 });
 
     test('new text is reviewed and has no confidence', () => {
-        const { rows } = edit(doubtfulTable, 'cellEdit', { row: 1, col: 1, text: 'x' });
+        const { rows } = performEdit(uncertainTable, 'cellEdit', { row: 1, col: 1, text: 'x' });
         expect(rows[1][1]).toMatchObject({ text: 'x', confidence: null, reviewed: true });
     });
 
     test('unchanged text is reviewed and keeps its confidence', () => {
-        const { rows } = edit(doubtfulTable, 'cellEdit', { row: 1, col: 1, text: 'e' });
+        const { rows } = performEdit(uncertainTable, 'cellEdit', { row: 1, col: 1, text: 'e' });
         expect(rows[1][1]).toMatchObject({ confidence: 0.2, reviewed: true });
     });
 
     test('the cell keeps its box for the crop preview', () => {
-        const { rows } = edit(table, 'cellEdit', { row: 1, col: 1, text: '' });
+        const { rows } = performEdit(table, 'cellEdit', { row: 1, col: 1, text: '' });
         expect(rows[1][1].bbox).toBe(table.rows[1][1].bbox);
     });
 
     test('other rows are shared with the previous table', () => {
-        expect(edit(table, 'cellEdit', { row: 1, col: 1, text: 'x' }).rows[0]).toBe(table.rows[0]);
+        expect(performEdit(table, 'cellEdit', { row: 1, col: 1, text: 'x' }).rows[0]).toBe(
+            table.rows[0],
+        );
     });
 });
 
 describe('merged cells', () => {
-    const mergeFirstCells = (source) => edit(source, 'merge', { col: 0 }).rows[0][0];
+    const mergeFirstCells = (source) => performEdit(source, 'merge', { col: 0 }).rows[0][0];
 
     test('have no stray space where one part is empty', () => {
         expect(mergeFirstCells(buildTable([' | b'])).text).toBe('b');
@@ -70,7 +72,7 @@ describe('merged cells', () => {
         expect(mergeFirstCells(patchCell(table, 0, 1, { confidence: 0.2 })).confidence).toBe(0.2);
     });
 
-    test('do not inherit doubt that the user has already cleared', () => {
+    test('do not inherit uncertainty that the user has already cleared', () => {
         const source = patchCell(table, 0, 1, { confidence: 0.2, reviewed: true });
         expect(mergeFirstCells(source).confidence).toBe(1);
     });
@@ -79,7 +81,7 @@ describe('merged cells', () => {
         expect(mergeFirstCells(patchCell(table, 0, 0, { reviewed: true })).reviewed).toBe(false);
     });
 
-    test('keep the doubt of unread marks', () => {
+    test('keep the uncertainty of unread marks', () => {
         const source = buildTable([['a', UNREAD]]);
         expect(mergeFirstCells(source)).toMatchObject({ text: 'a', confidence: 0 });
     });
@@ -95,33 +97,33 @@ describe('merged cells', () => {
 });
 
 describe('rowShift', () => {
-    const shift = (lines, payload) =>
-        getLines(edit(buildTable(lines), 'rowShift', { row: 0, ...payload }));
+    const shiftRow = (lines, payload) =>
+        getLines(performEdit(buildTable(lines), 'rowShift', { row: 0, ...payload }));
 
     test('right moves the row into its empty last cell', () => {
-        expect(shift(['a | b |'], { direction: 'right' })).toEqual(['|a|b']);
+        expect(shiftRow(['a | b |'], { direction: 'right' })).toEqual(['|a|b']);
     });
 
     test('right leaves the cells before col in position', () => {
-        expect(shift(['a | b |'], { direction: 'right', col: 1 })).toEqual(['a||b']);
+        expect(shiftRow(['a | b |'], { direction: 'right', col: 1 })).toEqual(['a||b']);
     });
 
     test('right adds a column when the last cell has text', () => {
-        expect(shift(['a | b', 'c | d'], { direction: 'right' })).toEqual(['|a|b', 'c|d|']);
+        expect(shiftRow(['a | b', 'c | d'], { direction: 'right' })).toEqual(['|a|b', 'c|d|']);
     });
 
     test('left moves the row into its empty first cell', () => {
-        expect(shift([' | a | b'], { direction: 'left' })).toEqual(['a|b|']);
+        expect(shiftRow([' | a | b'], { direction: 'left' })).toEqual(['a|b|']);
     });
 
     test('left closes the nearest gap before col', () => {
-        expect(shift([' | a | | b'], { direction: 'left', col: 3 })).toEqual(['|a|b|']);
+        expect(shiftRow([' | a | | b'], { direction: 'left', col: 3 })).toEqual(['|a|b|']);
     });
 });
 
 describe('colConfirm', () => {
     test('reviews the cells of that column only', () => {
-        const { rows } = edit(table, 'colConfirm', { col: 1 });
+        const { rows } = performEdit(table, 'colConfirm', { col: 1 });
         expect(
             rows
                 .flat()
@@ -131,6 +133,8 @@ describe('colConfirm', () => {
     });
 
     test('reviews unread marks', () => {
-        expect(edit(buildTable([UNREAD]), 'colConfirm', { col: 0 }).rows[0][0].reviewed).toBe(true);
+        expect(
+            performEdit(buildTable([UNREAD]), 'colConfirm', { col: 0 }).rows[0][0].reviewed,
+        ).toBe(true);
     });
 });

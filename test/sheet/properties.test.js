@@ -75,12 +75,14 @@ test('only typing and deleting lose text', () => {
 });
 
 test('an incremental analysis equals a fresh one', () => {
-    const summarise = (analysis) => ({
+    const summariseAnalysis = (analysis) => ({
         numericColumns: analysis.columns.map((column) => column.isNumeric),
         flags: ['low', 'medium', 'high'].map((threshold) => listFlags(analysis, threshold)),
     });
     assertForAnalyses((analysis) => {
-        expect(summarise(analysis)).toEqual(summarise(analyseTable(analysis.table)));
+        expect(summariseAnalysis(analysis)).toEqual(
+            summariseAnalysis(analyseTable(analysis.table)),
+        );
     });
 });
 
@@ -109,7 +111,7 @@ test('a suggestion always differs from the text of its cell', () => {
     });
 });
 
-test('confirming a cell unchanged removes its flag and alters no other', () => {
+test('confirming a cell unchanged removes only its own flag', () => {
     const property = fc.property(tableArbitrary, (table) => {
         const flags = findFlags(table);
         flags.forEach((flag) => {

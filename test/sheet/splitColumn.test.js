@@ -40,7 +40,7 @@ test('splits a unit that has no space before it', () => {
     expect(getTextRows(table)).toEqual([['250', 'ml']]);
 });
 
-test('both parts keep the doubt of the cell', () => {
+test('both parts keep the uncertainty of the cell', () => {
     const table = applyEdit(patchCell(buildTable(['a b']), 0, 0, { confidence: 0.2 }), SPLIT_EDIT);
     expect(table.rows[0].map((cell) => cell.confidence)).toEqual([0.2, 0.2]);
 });

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { EMPTY_CELL } from '../../src/sheet/table.js';
-import { decodeCells, encodeCells, MAX_VALUE_BYTE_COUNT } from '../../src/storage/cellEncoding.js';
+import { decodeCells, encodeCells } from '../../src/storage/cellEncoding.js';
+import { MAX_VALUE_BYTE_COUNT } from '../../src/storage/valueSize.js';
 
 const BOX = { x: 0.123456789, y: 0.987654321, w: 0.012345678, h: 0.004567891 };
 

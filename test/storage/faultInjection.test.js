@@ -129,8 +129,11 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operation) => {
                 expect(listImages(device)).toHaveLength(
                     states.flatMap((state) => state.photos).length,
                 );
-                expect(device.files.cachedImages.size).toBe(0);
             }
+        });
+
+        test('leaves no cached image after the next launch', () => {
+            for (const { device } of trials) expect(device.files.cachedImages.size).toBe(0);
         });
     });
 });

@@ -51,9 +51,12 @@ describe('createSheet', () => {
 });
 
 describe('saveTable', () => {
-    test('makes the sheet ready and summarises the table', async () => {
+    test('makes the sheet ready', async () => {
+        expect((await createReadySheet(repository)).status).toBe('ready');
+    });
+
+    test('summarises the table in the sheet', async () => {
         expect(await createReadySheet(repository)).toMatchObject({
-            status: 'ready',
             rowCount: 2,
             colCount: 2,
             headerRow: true,

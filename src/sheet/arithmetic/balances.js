@@ -4,10 +4,10 @@ import { findBalanceRelations, isMisreadBalance } from './findBalanceRelations.j
 import {
     createRepairMismatch,
     createResultMismatch,
-    EPSILON,
     findLikeliestRepair,
     formatCellValue,
 } from './misreadings.js';
+import { EPSILON } from './precision.js';
 
 const REASON = 'balanceMismatch';
 const BALANCE_FAULT = { reason: REASON, message: 'The running balance does not follow' };

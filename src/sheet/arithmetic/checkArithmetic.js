@@ -5,7 +5,7 @@ import { findRateMismatches } from './rates.js';
 import { findRowSumMismatches, MAX_ADDEND_COUNT } from './rowSums.js';
 import { checkTotals, selectTotalMismatches } from './totals.js';
 
-/** Factors and transactions are sought among this many numeric columns to the left of a result. */
+/** The operands of a product, balance or rate are among this many numeric columns before it. */
 const MAX_OPERAND_DISTANCE = 5;
 
 /** Returns the rows that any column labels as totals or as deductions, in ascending order. */

@@ -1,6 +1,7 @@
 /** Locates a misread cell from two failed calculations, such as its row's sum and its column's. */
 
-import { createRepairMismatch, EPSILON, listRepairs } from './misreadings.js';
+import { createRepairMismatch, listRepairs } from './misreadings.js';
+import { EPSILON } from './precision.js';
 
 const MESSAGE = 'Two calculations that do not work out both point to this cell';
 
@@ -16,8 +17,8 @@ function indexTerms(mismatches) {
 }
 
 /**
- * Returns `mismatches`, preceded by a repair for each unresolved one in which exactly one term has a
- * misreading that would repair another calculation too.
+ * Returns `mismatches`, preceded by a repair for each unresolved one in which exactly one term has
+ * a misreading that would repair another calculation too.
  */
 export function resolveCrossings(mismatches) {
     const unresolvedMismatches = mismatches.filter(({ isRepair }) => !isRepair);

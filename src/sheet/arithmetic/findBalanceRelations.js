@@ -6,15 +6,16 @@
  * later one exceeds what the transactions between them give.
  */
 
-import { EPSILON } from './misreadings.js';
+import { EPSILON } from './precision.js';
 
-const MAX_OPERAND_DISTANCE = 3;
+/** Transactions are sought among this many numeric columns to the left of the balance. */
+const MAX_TRANSACTION_DISTANCE = 3;
 const REQUIRED_EVIDENCE = { matchCount: 2, matchShare: 0.5 };
 /** Small integers, such as marks out of five, often match by coincidence. */
 const REQUIRED_SMALL_INTEGER_EVIDENCE = { matchCount: 5, matchShare: 0.8 };
 const MAX_SMALL_INTEGER = 100;
 /** A hypothesis is rejected once its mismatches outnumber its matches by this many. */
-const MAX_MISMATCH_LEAD = 3;
+const MAX_MISMATCH_SURPLUS = 3;
 /** Debit then credit, credit then debit, and debits that are printed with their minus sign. */
 const SIGN_PAIRS = [
     [-1, 1],
@@ -75,14 +76,14 @@ function testHypothesis(balances, balanceRows, operands) {
         // Two steps that fail by opposite amounts hold when taken together.
         matchCount += isMatch || isMisreadBalance(steps[steps.length - 1], step) ? 1 : 0;
         steps.push(step);
-        if (steps.length - 2 * matchCount >= MAX_MISMATCH_LEAD) {
+        if (steps.length - 2 * matchCount >= MAX_MISMATCH_SURPLUS) {
             return null;
         }
     }
     return { operands, steps, matchCount };
 }
 
-function isMeant({ steps, matchCount }, { values, format }) {
+function hasEnoughEvidence({ steps, matchCount }, { values, format }) {
     const hasSmallIntegers =
         format.decimalCount === 0 && !values.some((value) => Math.abs(value) > MAX_SMALL_INTEGER);
     const required = hasSmallIntegers ? REQUIRED_SMALL_INTEGER_EVIDENCE : REQUIRED_EVIDENCE;
@@ -100,9 +101,9 @@ export function findBalanceRelations(balanceColumn, precedingColumns, totalRows)
     });
     const oldestFirstRows = balances.map((_, row) => row).filter((row) => balances[row] !== null);
     const dateOrders = [oldestFirstRows, oldestFirstRows.slice().reverse()];
-    const relations = listOperandSets(precedingColumns.slice(-MAX_OPERAND_DISTANCE))
+    const relations = listOperandSets(precedingColumns.slice(-MAX_TRANSACTION_DISTANCE))
         .flatMap((operands) => dateOrders.map((rows) => testHypothesis(balances, rows, operands)))
-        .filter((relation) => relation && isMeant(relation, balanceColumn));
+        .filter((relation) => relation && hasEnoughEvidence(relation, balanceColumn));
     const bestMatchCount = Math.max(...relations.map((relation) => relation.matchCount));
     return relations.filter((relation) => relation.matchCount === bestMatchCount);
 }

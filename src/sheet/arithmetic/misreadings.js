@@ -8,9 +8,7 @@
 
 import { findSingleEdit } from '../findSingleEdit.js';
 import { formatNumber } from '../formatNumber.js';
-
-/** Absorbs floating-point error; far below any displayed decimal. */
-export const EPSILON = 1e-6;
+import { EPSILON, getUnit } from './precision.js';
 
 /** Lower ranks are likelier. */
 export const MISREADING_RANKS = {
@@ -19,34 +17,9 @@ export const MISREADING_RANKS = {
     wrongDigit: 1,
     lostOrExtraDigit: 2,
 };
-/** Among equally likely repairs, a cell stands out if it has this much more doubt than the rest. */
-const MIN_DOUBT_LEAD = 0.05;
-/** Integer totals below this are taken to sum counts, which are not rounded. */
-const MIN_ROUNDED_INTEGER = 99;
+/** Among equally likely repairs, a cell wins if its confidence is this far below the others'. */
+const MIN_UNCERTAINTY_MARGIN = 0.05;
 const MAX_LOST_DECIMAL_COUNT = 3;
-
-/** Returns the value of the last displayed digit: 0.01 for two decimals. */
-export function getUnit(decimalCount) {
-    return 10 ** -decimalCount;
-}
-
-/** Returns the number of displayed digits, without leading zeros. */
-export function countDigits({ value, decimalCount }) {
-    return String(Math.round(Math.abs(value) / getUnit(decimalCount))).length;
-}
-
-export function isCount({ value, decimalCount, isPercent }) {
-    return decimalCount === 0 && !isPercent && Math.abs(value) < MIN_ROUNDED_INTEGER;
-}
-
-/** Allows about three standard deviations of the error that rounding each addend causes. */
-export function getSumTolerance(total, addendCount) {
-    if (isCount(total)) {
-        return getUnit(0) / 2 + EPSILON;
-    }
-    const unitCount = Math.floor(Math.min((addendCount + 1) / 2, Math.sqrt(addendCount + 1)));
-    return unitCount * getUnit(total.decimalCount) + EPSILON;
-}
 
 function rankDigitMisreading(digits, impliedDigits) {
     if (findSingleEdit(digits, impliedDigits) < 0) {
@@ -83,7 +56,7 @@ function classifyMisreading(number, impliedValue, format) {
     return rank === null ? null : { rank, decimalCount };
 }
 
-function getDoubt({ column, row }) {
+function getUncertainty({ column, row }) {
     return 1 - (column.cells[row].confidence ?? 1);
 }
 
@@ -98,17 +71,21 @@ export function listRepairs(terms) {
     return terms.flatMap((term) => {
         const { numbers, format } = term.column;
         const misreading = classifyMisreading(numbers[term.row], term.impliedValue, format);
-        return misreading ? [{ ...term, ...misreading, doubt: getDoubt(term) }] : [];
+        return misreading ? [{ ...term, ...misreading, uncertainty: getUncertainty(term) }] : [];
     });
 }
 
 /** Returns the one term whose misreading, of at most `maxRank`, is likeliest, or null on a tie. */
 export function findLikeliestRepair(terms, maxRank = Infinity) {
     const repairs = listRepairs(terms).filter(({ rank }) => rank <= maxRank);
-    repairs.sort((first, second) => first.rank - second.rank || second.doubt - first.doubt);
-    const [best = null, runnerUp] = repairs;
+    repairs.sort(
+        (first, second) => first.rank - second.rank || second.uncertainty - first.uncertainty,
+    );
+    const [best = null, secondBest] = repairs;
     const isTie =
-        runnerUp && runnerUp.rank === best.rank && best.doubt - runnerUp.doubt < MIN_DOUBT_LEAD;
+        secondBest &&
+        secondBest.rank === best.rank &&
+        best.uncertainty - secondBest.uncertainty < MIN_UNCERTAINTY_MARGIN;
     return isTie ? null : best;
 }
 

@@ -1,14 +1,12 @@
 /** Checks quantity × price = amount. */
 
 import {
-    countDigits,
     createRepairMismatch,
     createResultMismatch,
-    EPSILON,
     findLikeliestRepair,
     formatCellValue,
-    getUnit,
 } from './misreadings.js';
+import { countDigits, EPSILON, getUnit } from './precision.js';
 
 const REASON = 'productMismatch';
 const UNREAD_FAULT = {
@@ -19,7 +17,7 @@ const MIN_MATCH_SHARE = 2 / 3;
 /** Digits of matching amounts needed before a coincidence such as 2 × 2 = 4 is ruled out. */
 const MIN_EVIDENCE_DIGIT_COUNT = 6;
 /** A pair of columns is rejected once its mismatches outnumber its matches by this many. */
-const MAX_MISMATCH_LEAD = 3;
+const MAX_MISMATCH_SURPLUS = 3;
 
 /** Allows for a rounded amount, and for a price that is shown with fewer decimals than it has. */
 function isProduct(first, second, amount) {
@@ -56,14 +54,19 @@ function testFactors(firstColumn, secondColumn, amountColumn) {
             if (evidenceDigitCount < MIN_EVIDENCE_DIGIT_COUNT) {
                 evidenceDigitCount += countEvidenceDigits(first, second, amount);
             }
-        } else if (failingRows.push(row) - matchingRows.length >= MAX_MISMATCH_LEAD) {
-            return null;
+        } else {
+            failingRows.push(row);
+            if (failingRows.length - matchingRows.length >= MAX_MISMATCH_SURPLUS) {
+                return null;
+            }
         }
     }
-    const isMeant =
+    const hasEnoughEvidence =
         evidenceDigitCount >= MIN_EVIDENCE_DIGIT_COUNT &&
         matchingRows.length >= (matchingRows.length + failingRows.length) * MIN_MATCH_SHARE;
-    return isMeant ? { factors: [firstColumn, secondColumn], matchingRows, failingRows } : null;
+    return hasEnoughEvidence
+        ? { factors: [firstColumn, secondColumn], matchingRows, failingRows }
+        : null;
 }
 
 function findBestFactors(amountColumn, precedingColumns) {

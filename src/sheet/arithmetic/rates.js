@@ -6,13 +6,8 @@
  */
 
 import { getMax, getMin } from '../statistics.js';
-import {
-    countDigits,
-    createRepairMismatch,
-    createResultMismatch,
-    EPSILON,
-    getUnit,
-} from './misreadings.js';
+import { createRepairMismatch, createResultMismatch } from './misreadings.js';
+import { countDigits, EPSILON, getUnit } from './precision.js';
 
 const FAULT = {
     reason: 'rateMismatch',
@@ -77,7 +72,7 @@ function hasWholePercentRate(pair) {
     return Math.abs(percent - Math.round(percent)) < EPSILON;
 }
 
-function isMeant(pairs, reference) {
+function hasEnoughEvidence(pairs, reference) {
     const matches = selectMatches(pairs, reference);
     const evidence = matches.filter(isPrecise);
     return (
@@ -101,7 +96,7 @@ function findRelation(baseColumn, resultColumn) {
         .sort((first, second) => getBaseMagnitude(second) - getBaseMagnitude(first))
         .slice(0, REFERENCE_PAIR_COUNT);
     const reference = findMedianPair(largestMatches);
-    return isMeant(pairs, reference) ? { pairs, reference } : null;
+    return hasEnoughEvidence(pairs, reference) ? { pairs, reference } : null;
 }
 
 /** Returns `number` with each of its digits replaced by each digit. */
@@ -115,7 +110,7 @@ function listDigitVariants(number) {
     );
 }
 
-/** Returns a term for each wrong digit in `pair[field]`, 'base' or 'result', that would explain it. */
+/** Returns a term per wrong digit that would explain `pair`; `field` is 'base' or 'result'. */
 function listDigitRepairs(pair, field, column, reference) {
     return listDigitVariants(pair[field])
         .filter((variant) => hasRate({ ...pair, [field]: variant }, reference))

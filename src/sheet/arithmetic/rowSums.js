@@ -1,14 +1,13 @@
 /** Checks a column that is the sum or the difference of the columns just before it. */
 
 import {
-    countDigits,
     createRepairMismatch,
     createResultMismatch,
     findLikeliestRepair,
     formatCellValue,
-    getSumTolerance,
     listRepairs,
 } from './misreadings.js';
+import { countDigits, getSumTolerance } from './precision.js';
 
 const REASON = 'rowSumMismatch';
 const MIN_MATCH_COUNT = 3;
@@ -16,7 +15,7 @@ const MIN_MATCH_SHARE = 0.75;
 /** Digits of matching results needed before a coincidence such as 1 + 2 = 3 is ruled out. */
 const MIN_EVIDENCE_DIGIT_COUNT = 8;
 /** A formula is rejected once its mismatches outnumber its matches by this many. */
-const MAX_MISMATCH_LEAD = 2;
+const MAX_MISMATCH_SURPLUS = 2;
 /** Twelve months and their total is the longest sum to look for. */
 export const MAX_ADDEND_COUNT = 12;
 
@@ -56,15 +55,18 @@ function testFormula(resultColumn, operands, signs) {
             if (needsEvidence && operands.filter(({ values }) => values[row]).length > 1) {
                 evidenceDigitCount += countDigits(result);
             }
-        } else if (failingRows.push(row) - matchCount >= MAX_MISMATCH_LEAD) {
-            return null;
+        } else {
+            failingRows.push(row);
+            if (failingRows.length - matchCount >= MAX_MISMATCH_SURPLUS) {
+                return null;
+            }
         }
     }
-    const isMeant =
+    const hasEnoughEvidence =
         evidenceDigitCount >= MIN_EVIDENCE_DIGIT_COUNT &&
         matchCount >=
             Math.max(MIN_MATCH_COUNT, (matchCount + failingRows.length) * MIN_MATCH_SHARE);
-    return isMeant ? { operands, signs, failingRows } : null;
+    return hasEnoughEvidence ? { operands, signs, failingRows } : null;
 }
 
 /** Returns null if no single misreading explains the row: nothing labels it as a sum. */

@@ -5,10 +5,10 @@ import {
     createResultMismatch,
     findLikeliestRepair,
     formatCellValue,
-    getSumTolerance,
-    isCount,
     MISREADING_RANKS,
 } from './misreadings.js';
+import { getSumTolerance, isCount } from './precision.js';
+import { listTotalSums } from './totalSums.js';
 
 const REASON = 'totalMismatch';
 /**
@@ -16,42 +16,6 @@ const REASON = 'totalMismatch';
  * sub-items, for example, the column adds up to twice its total.
  */
 const MAX_TOTAL_RATIO = 1.8;
-
-/**
- * Returns the lists of rows that the total in `totalRow` may sum, the likeliest first: its
- * section, the previous total and what follows it, the subtotals, all items, or the section below.
- */
-function listAddendRows({ itemRows, totalRows }, totalRow) {
-    const index = totalRows.indexOf(totalRow);
-    const previousTotalRow = totalRows[index - 1] ?? -1;
-    const nextTotalRow = totalRows[index + 1] ?? Infinity;
-
-    const sectionRows = itemRows.filter((row) => row > previousTotalRow && row < totalRow);
-    const followingRows = itemRows.filter((row) => row > totalRow && row < nextTotalRow);
-    const lists = [sectionRows];
-    if (index > 0) {
-        lists.push(
-            [previousTotalRow, ...sectionRows],
-            [...totalRows.slice(0, index), ...sectionRows],
-            itemRows.filter((row) => row < totalRow),
-            [previousTotalRow],
-        );
-    }
-    const totalsComeFirst = itemRows[0] > totalRows[0];
-    if (totalsComeFirst) {
-        lists.push(followingRows, totalRows.slice(index + 1));
-    }
-    return lists.filter((rows) => rows.length > 0);
-}
-
-/** Returns the sums to try for `rows`: with unsigned discounts subtracted, and as printed. */
-function listSums({ values }, rows, deductionRows) {
-    const sumRows = (addendRows) => addendRows.reduce((sum, row) => sum + values[row], 0);
-    const printedSum = { rows, subtractedRows: [], value: sumRows(rows) };
-    const subtractedRows = deductionRows.filter((row) => values[row] > 0 && rows.includes(row));
-    const value = printedSum.value - 2 * sumRows(subtractedRows);
-    return subtractedRows.length > 0 ? [{ rows, subtractedRows, value }, printedSum] : [printedSum];
-}
 
 function createTerms(column, totalRow, sum) {
     const error = column.values[totalRow] - sum.value;
@@ -113,15 +77,13 @@ function checkTotal(column, totalRow, sums) {
     if (Number.isNaN(column.values[totalRow]) || sums.some((sum) => Number.isNaN(sum.value))) {
         return null;
     }
-    if (
-        sums.some(
-            (sum) => Math.abs(sum.value - total.value) <= getSumTolerance(total, sum.rows.length),
-        )
-    ) {
+    const equalsTotal = (sum) =>
+        Math.abs(sum.value - total.value) <= getSumTolerance(total, sum.rows.length);
+    if (sums.some(equalsTotal)) {
         return { totalRow, mismatch: null };
     }
-    const realSums = sums.filter((sum) => sum.rows.length > 1);
-    const mismatch = realSums.length > 0 ? explainTotal(column, totalRow, realSums) : null;
+    const multiRowSums = sums.filter((sum) => sum.rows.length > 1);
+    const mismatch = multiRowSums.length > 0 ? explainTotal(column, totalRow, multiRowSums) : null;
     return mismatch && { totalRow, mismatch };
 }
 
@@ -129,24 +91,9 @@ function checkTotal(column, totalRow, sums) {
  * Returns { totalRow, mismatch } for each total of `column` that can be checked and looks like a
  * sum; `mismatch` is null where the total holds.
  */
-export function checkTotals(column, { totalRows, certainTotalRows, deductionRows }) {
-    const { values } = column;
-    const hasValue = (row) => values[row] !== null;
-    const valueRows = totalRows.length > 0 ? values.map((_, row) => row).filter(hasValue) : [];
-    // A qualified label such as "Total Energies" may be an item's name, so both readings are tried.
-    const totalRowSets =
-        certainTotalRows.length < totalRows.length ? [totalRows, certainTotalRows] : [totalRows];
-    const layouts = totalRowSets.map((rows) => ({
-        totalRows: rows.filter(hasValue),
-        itemRows: valueRows.filter((row) => !rows.includes(row)),
-    }));
-    const listAllSums = (totalRow) =>
-        layouts
-            .filter((layout) => layout.totalRows.includes(totalRow))
-            .flatMap((layout) => listAddendRows(layout, totalRow))
-            .flatMap((rows) => listSums(column, rows, deductionRows));
-    return layouts[0].totalRows
-        .map((totalRow) => checkTotal(column, totalRow, listAllSums(totalRow)))
+export function checkTotals(column, labelledRows) {
+    return listTotalSums(column, labelledRows)
+        .map(({ totalRow, sums }) => checkTotal(column, totalRow, sums))
         .filter(Boolean);
 }
 
@@ -156,12 +103,13 @@ export function checkTotals(column, { totalRows, certainTotalRows, deductionRows
  * is among `certainRows`. A row that fails widely sums other rows, as with "of which" items.
  */
 export function selectTotalMismatches(checks, certainRows) {
-    const failureLeads = new Map();
+    const failureSurpluses = new Map();
     checks.forEach(({ totalRow, mismatch }) => {
-        failureLeads.set(totalRow, (failureLeads.get(totalRow) ?? 0) + (mismatch ? 1 : -1));
+        failureSurpluses.set(totalRow, (failureSurpluses.get(totalRow) ?? 0) + (mismatch ? 1 : -1));
     });
-    const isMeant = (row) => failureLeads.get(row) <= (certainRows.includes(row) ? 1 : 0);
+    const hasEnoughEvidence = (row) =>
+        failureSurpluses.get(row) <= (certainRows.includes(row) ? 1 : 0);
     return checks
-        .filter(({ totalRow, mismatch }) => mismatch && isMeant(totalRow))
+        .filter(({ totalRow, mismatch }) => mismatch && hasEnoughEvidence(totalRow))
         .map(({ mismatch }) => mismatch);
 }

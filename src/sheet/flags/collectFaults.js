@@ -26,11 +26,11 @@ function indexColumnFaults(column, { exceptionalRows, totalRows, hasTrailingZero
     const faultsByRow = new Map();
     column.faults.forEach(({ row, fault, needsTrailingZeros }) => {
         // A total is larger than its column and often round; the arithmetic judges its separator.
-        const isExcused =
+        const isExempt =
             (needsTrailingZeros && !hasTrailingZeros) ||
             (fault.reason === 'lostSeparator' && totalRows.includes(row)) ||
             (PATTERN_REASONS.includes(fault.reason) && exceptionalRows.includes(row));
-        if (!isExcused && !faultsByRow.has(row)) {
+        if (!isExempt && !faultsByRow.has(row)) {
             faultsByRow.set(row, fault);
         }
     });

@@ -2,13 +2,13 @@ import { CONFIDENCE_THRESHOLDS } from '../limits.js';
 import { LETTERS } from './lookalikes.js';
 
 /**
- * Recognisers differ in scale, so a cell is also doubtful when its doubt (1 - confidence) is
- * `factor` times the sheet's median doubt and reaches a minimum. The minimum is lower for words:
- * one wrong letter barely moves a word's score, and no other rule can check it.
+ * Recognisers differ in scale, so a cell is also flagged when its uncertainty (1 - confidence) is
+ * `factor` times the sheet's median uncertainty and reaches a minimum. The minimum is lower for
+ * words: one wrong letter barely moves a word's score, and no other rule can check it.
  */
 const OUTLIER_RULES = {
-    medium: { factor: 3, minWordDoubt: 0.04, minFigureDoubt: 0.15 },
-    high: { factor: 2, minWordDoubt: 0.02, minFigureDoubt: 0.05 },
+    medium: { factor: 3, minWordUncertainty: 0.04, minFigureUncertainty: 0.15 },
+    high: { factor: 2, minWordUncertainty: 0.02, minFigureUncertainty: 0.05 },
 };
 const WORD = new RegExp(`[${LETTERS}]{2}`);
 /** Vision reports three confidence levels, and correct text often has the middle one. */
@@ -17,7 +17,7 @@ const BIN_COUNT = 1000;
 
 /**
  * Returns the median confidence of the text that was read, or null if the recogniser reports too
- * few levels to rank cells. A corrected cell counts as 0, so that correcting a doubtful cell does
+ * few levels to rank cells. A corrected cell counts as 0, so that correcting an uncertain cell does
  * not raise the median and flag another.
  */
 function getMedianConfidence(rows) {
@@ -27,7 +27,7 @@ function getMedianConfidence(rows) {
         for (let col = 0; col < cells.length; col++) {
             const { confidence, bbox } = cells[col];
             if (confidence === null ? bbox !== null : confidence > 0) {
-                histogram[((confidence ?? 0) * BIN_COUNT) | 0]++;
+                histogram[Math.floor((confidence ?? 0) * BIN_COUNT)]++;
                 cellCount++;
             }
         }
@@ -51,9 +51,12 @@ function getCutoff(threshold, median) {
     if (!rule || median === null) {
         return { word: fixedCutoff, figure: fixedCutoff };
     }
-    const raiseCutoff = (minDoubt) =>
-        Math.max(fixedCutoff, 1 - Math.max(minDoubt, rule.factor * (1 - median)));
-    return { word: raiseCutoff(rule.minWordDoubt), figure: raiseCutoff(rule.minFigureDoubt) };
+    const raiseCutoff = (minUncertainty) =>
+        Math.max(fixedCutoff, 1 - Math.max(minUncertainty, rule.factor * (1 - median)));
+    return {
+        word: raiseCutoff(rule.minWordUncertainty),
+        figure: raiseCutoff(rule.minFigureUncertainty),
+    };
 }
 
 /** Returns, for each threshold name, the { word, figure } confidences below which to flag. */

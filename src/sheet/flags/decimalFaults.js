@@ -7,7 +7,7 @@ import { getMedian } from '../statistics.js';
 const MIN_REGULAR_COUNT = 3;
 const MIN_REGULAR_SHARE = 0.75;
 /** With this many regular numbers, a single exception is suspect whatever its size. */
-const MIN_UNANIMOUS_COUNT = 4;
+const MIN_CONCLUSIVE_COUNT = 4;
 /** Several integers may be values whose trailing zeros are not printed, so they get more range. */
 const MIXED_RANGE_FACTOR = 2;
 /** Printed without a decimal even where the other values have one. */
@@ -19,6 +19,11 @@ function rewriteNumber(value, number, format) {
     return formatNumber(value, { ...format, prefix, suffix, isPercent });
 }
 
+export function createWrongSeparatorFault(suggestion) {
+    const message = 'Punctuated differently from the other numbers';
+    return { reason: 'wrongSeparator', message, suggestion };
+}
+
 /** Finds "34.000" among "9,594" and "48,000". */
 function findSwappedSeparator(token, format) {
     const swappedNumber = selectNumber(token.candidates, OTHER_SEPARATOR[format.decimalSeparator]);
@@ -26,11 +31,7 @@ function findSwappedSeparator(token, format) {
     if (!canSwap || swappedNumber?.decimalCount !== format.decimalCount) {
         return null;
     }
-    return {
-        reason: 'wrongSeparator',
-        message: 'Punctuated differently from the other numbers',
-        suggestion: rewriteNumber(swappedNumber.value, swappedNumber, format),
-    };
+    return createWrongSeparatorFault(rewriteNumber(swappedNumber.value, swappedNumber, format));
 }
 
 function createLostSeparatorFault(format, suggestion) {
@@ -42,7 +43,7 @@ function createLostSeparatorFault(format, suggestion) {
  * Finds "1865" among "7.40" and "12.00". Returns { fault, needsTrailingZeros } or null. The second
  * field marks "48" among "61.3" and "72.8", a fault only in a table that would print "48.0".
  */
-function findLostSeparator(number, format, { median, upperBound, isUnanimous }) {
+function findLostSeparator(number, format, { median, upperBound, isOnlyException }) {
     const scale = 10 ** format.decimalCount;
     const magnitude = Math.abs(number.value);
     if (number.decimalCount > 0 || scale === 1 || magnitude < scale || number.comparator) {
@@ -52,7 +53,7 @@ function findLostSeparator(number, format, { median, upperBound, isUnanimous }) 
     const isOutOfRange = magnitude > upperBound && isCloserWhenRepaired;
     const isRound = format.decimalCount === 1 && ROUND_VALUES.includes(magnitude);
     // The separator of a grouped integer such as "1,250" shows that no decimals were joined to it.
-    if (isRound || number.isGrouped || !(isOutOfRange || isUnanimous)) {
+    if (isRound || number.isGrouped || !(isOutOfRange || isOnlyException)) {
         return null;
     }
     const suggestion = rewriteNumber(number.value / scale, number, format);
@@ -96,7 +97,7 @@ export function findDecimalFaults({ tokens, numbers, format }) {
     const regularValues = {
         median: getMedian(magnitudes),
         upperBound: Math.max(...magnitudes) * (irregularRows.length > 1 ? MIXED_RANGE_FACTOR : 1),
-        isUnanimous: irregularRows.length === 1 && magnitudes.length >= MIN_UNANIMOUS_COUNT,
+        isOnlyException: irregularRows.length === 1 && magnitudes.length >= MIN_CONCLUSIVE_COUNT,
     };
     return irregularRows.flatMap((row) => {
         const fault = findSwappedSeparator(tokens[row], format);

@@ -74,7 +74,7 @@ function describeFormat(tokens, numbers, decimalSeparator) {
     const parsedNumbers = numbers.filter(Boolean);
     const decimalCountMode = findMode(parsedNumbers.map((number) => number.decimalCount));
     const groupedText = tokens[numbers.findIndex((number) => number?.isGrouped)]?.text;
-    const typicalNumber = parsedNumbers[parsedNumbers.length >> 1];
+    const typicalNumber = parsedNumbers[Math.floor(parsedNumbers.length / 2)];
     return {
         decimalSeparator,
         decimalCount: decimalCountMode.value,

@@ -3,6 +3,7 @@
 import { formatNumber } from '../formatNumber.js';
 import { MAX_NUMBER_LENGTH, OTHER_SEPARATOR, parseNumber } from '../numbers.js';
 import { countOccurrences } from '../statistics.js';
+import { createWrongSeparatorFault } from './decimalFaults.js';
 import { hasSeveralNumbers, SEVERAL_NUMBERS_FAULT } from './joinedNumbers.js';
 import { LETTERS } from './lookalikes.js';
 import { isValueToken } from './parseCellText.js';
@@ -29,6 +30,16 @@ const MAX_DIGIT_COUNT = 15;
 /** A notation that occurs this often in a column, and in this share of it, is intended. */
 const MIN_CONVENTION_COUNT = 2;
 const MIN_CONVENTION_SHARE = 0.1;
+const LETTER_FAULT = {
+    reason: 'letterInNumber',
+    message: 'A letter among the digits',
+    suggestion: null,
+};
+const MALFORMED_FAULT = {
+    reason: 'malformedNumber',
+    message: 'This does not read as a number',
+    suggestion: null,
+};
 
 function describeLookalike({ text, repairedText }) {
     const character = [...text].find((item, index) => item !== repairedText[index]);
@@ -98,8 +109,7 @@ function findFault(token, column) {
     }
     const suggestion = repairSeparators(text, format);
     if (suggestion) {
-        const message = 'Punctuated differently from the other numbers';
-        return { reason: 'wrongSeparator', message, suggestion };
+        return createWrongSeparatorFault(suggestion);
     }
     if (isAnnotatedNumber(text)) {
         return null;
@@ -110,13 +120,7 @@ function findFault(token, column) {
     if (!isHalfDigits(text) || RANGE_OR_RATIO.test(text)) {
         return null;
     }
-    return LETTER.test(text)
-        ? { reason: 'letterInNumber', message: 'A letter among the digits', suggestion: null }
-        : {
-              reason: 'malformedNumber',
-              message: 'This does not read as a number',
-              suggestion: null,
-          };
+    return LETTER.test(text) ? LETTER_FAULT : MALFORMED_FAULT;
 }
 
 function getNotation(text) {

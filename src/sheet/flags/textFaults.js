@@ -21,12 +21,15 @@ const ADDRESS = /@|:\/\/|www\./;
 
 function hasUnbalancedBrackets(text) {
     const openBrackets = [];
-    const isNested = (text.match(BRACKET) ?? []).every((bracket) =>
-        OPENING_BY_CLOSING[bracket]
-            ? openBrackets.pop() === OPENING_BY_CLOSING[bracket]
-            : openBrackets.push(bracket),
-    );
-    return !isNested || openBrackets.length > 0;
+    for (const bracket of text.match(BRACKET) ?? []) {
+        const opening = OPENING_BY_CLOSING[bracket];
+        if (!opening) {
+            openBrackets.push(bracket);
+        } else if (openBrackets.pop() !== opening) {
+            return true;
+        }
+    }
+    return openBrackets.length > 0;
 }
 
 function findBracketFault(text) {

@@ -1,5 +1,6 @@
 import { profileColumns } from './columnProfile.js';
 import { scoreSpans, scoreTexts } from './columnScores.js';
+import { findBestChain } from './findBestChain.js';
 import { getSpanOverlap, transformSpan } from './pageGeometry.js';
 import { listPageTransforms } from './pageTransforms.js';
 
@@ -77,36 +78,6 @@ function scorePosition(match, tableSpans, pageSpans, characterWidth) {
     return scoreSpans(tableSpan, pageSpan, characterWidth) + RUN_REWARD * extraColCount;
 }
 
-/** Returns { score, matches }: the order-preserving chain of candidates with the highest score. */
-function findBestChain(candidates, getScore, tableColCount, pageColCount) {
-    const emptyChain = { score: 0, match: null, previous: null };
-    const chooseChain = (first, second) => (second.score > first.score ? second : first);
-    // chains[t][p] is the best chain that uses only the first t table and p page columns.
-    const chains = Array.from({ length: tableColCount + 1 }, () =>
-        new Array(pageColCount + 1).fill(emptyChain),
-    );
-    let index = 0;
-    for (let tableCol = 0; tableCol < tableColCount; tableCol++) {
-        for (; candidates[index]?.tableCol === tableCol; index++) {
-            const match = candidates[index];
-            const previous = chains[tableCol][match.pageCol];
-            const score = previous.score + getScore(match);
-            const targets = chains[tableCol + match.tableColCount];
-            const pageEnd = match.pageCol + match.pageColCount;
-            if (score > targets[pageEnd].score) targets[pageEnd] = { score, match, previous };
-        }
-        const nextChains = chains[tableCol + 1];
-        for (let pageCol = 1; pageCol <= pageColCount; pageCol++) {
-            const shorterChain = chooseChain(chains[tableCol][pageCol], nextChains[pageCol - 1]);
-            nextChains[pageCol] = chooseChain(shorterChain, nextChains[pageCol]);
-        }
-    }
-    const bestChain = chains[tableColCount][pageColCount];
-    const matches = [];
-    for (let chain = bestChain; chain.match; chain = chain.previous) matches.unshift(chain.match);
-    return { score: bestChain.score, matches };
-}
-
 /** Adds matches for the remaining columns with equal headers, which lie in another order. */
 function addReorderedMatches(matches, tableProfiles, pageProfiles) {
     const allMatches = [...matches];
@@ -119,8 +90,9 @@ function addReorderedMatches(matches, tableProfiles, pageProfiles) {
         const tableCol = tableProfiles.findIndex(
             ([profile], col) => profile.header === header && isTableColFree(col),
         );
-        if (tableCol >= 0)
+        if (tableCol >= 0) {
             allMatches.push({ tableCol, tableColCount: 1, pageCol, pageColCount: 1 });
+        }
     });
     return allMatches;
 }

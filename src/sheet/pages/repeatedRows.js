@@ -1,3 +1,4 @@
+import { getSum } from '../statistics.js';
 import { areSimilarTexts, foldText, isTypedCell } from './textSimilarity.js';
 
 const SIMILAR_CELL_SCORE = 0.5;
@@ -7,6 +8,7 @@ const MIN_MEAN_SCORE = 0.8;
 const MIN_SINGLE_ROW_SCORE = 0.95;
 /** The edge of a photo can cut through this many rows, which then match nothing. */
 const MAX_CUT_ROW_COUNT = 1;
+const NO_STEP = [0, 0];
 /** [tableStep, pageStep] past a mismatch: a misread row, a deleted row, an inserted row. */
 const RECOVERY_STEPS = [
     [1, 1],
@@ -56,7 +58,7 @@ function traceOverlap(scoreRows, firstTableRow, firstPageRow) {
     const isMatchAfter = ([tableStep, pageStep]) =>
         scoreRows(overlap.tableEnd + tableStep, overlap.pageEnd + pageStep) >= MIN_ROW_SCORE;
 
-    let step = [[0, 0]].find(isMatchAfter);
+    let step = isMatchAfter(NO_STEP) ? NO_STEP : null;
     while (step) {
         const [tableStep, pageStep] = step;
         // A misread row between two matches is a repeat. A row that the table lacks is not.
@@ -65,14 +67,14 @@ function traceOverlap(scoreRows, firstTableRow, firstPageRow) {
         overlap.scores.push(scoreRows(overlap.tableEnd + tableStep, overlap.pageEnd + pageStep));
         overlap.tableEnd += tableStep + 1;
         overlap.pageEnd += pageStep + 1;
-        step = [[0, 0], ...RECOVERY_STEPS].find(isMatchAfter);
+        step = [NO_STEP, ...RECOVERY_STEPS].find(isMatchAfter);
     }
     return overlap;
 }
 
-const sumScores = ({ scores }) => scores.reduce((sum, score) => sum + score, 0);
+const sumScores = ({ scores }) => getSum(scores, (score) => score);
 
-function isConvincing(overlap, tableRowCount) {
+function hasEnoughEvidence(overlap, tableRowCount) {
     const { scores, pageIndices, tableEnd } = overlap;
     if (scores.length === 0) return false;
     if (scores.length === 1) {
@@ -99,7 +101,7 @@ export function findRepeatedRows(tableRows, pageRows) {
         }
     }
     const [bestOverlap] = overlaps
-        .filter((overlap) => isConvincing(overlap, tableRows.length))
+        .filter((overlap) => hasEnoughEvidence(overlap, tableRows.length))
         .sort((first, second) => sumScores(second) - sumScores(first));
     return bestOverlap?.pageIndices ?? [];
 }

@@ -93,14 +93,14 @@ describe.each([
 });
 
 describe('matching by position', () => {
-    test('places a third page by the first when the second lacked a column', () => {
+    test('matches a third page by the first when the second lacked a column', () => {
         const secondPage = createPartialPage(DEBIT_ROWS, [0, 1, 2, 4], OTHER_DISTANCE);
         const { table } = joinPage(createStatement(), secondPage);
         const thirdPage = createPartialPage(CREDIT_ROWS, [0, 1, 3, 4], { scale: 1.2 });
         expect(getAddedTexts(table, thirdPage)).toEqual(CREDIT_ROWS);
     });
 
-    test('places the columns of a sideways photo', () => {
+    test('matches the columns of a sideways photo', () => {
         const page = mapBoxes(createPartialPage(CREDIT_ROWS, [0, 1, 3, 4]), ({ x, y, w, h }) => ({
             x: y,
             y: 1 - x - w,
@@ -110,7 +110,7 @@ describe('matching by position', () => {
         expect(getAddedTexts(createStatement(), page)).toEqual(CREDIT_ROWS);
     });
 
-    test('places the columns after the first photo was deleted', () => {
+    test('matches the columns after the first photo was deleted', () => {
         const table = { ...createStatement(), imagePaths: [] };
         const page = createPartialPage(CREDIT_ROWS, [0, 1, 3, 4]);
         expect(getAddedTexts(table, page)).toEqual(CREDIT_ROWS);
@@ -118,7 +118,7 @@ describe('matching by position', () => {
 });
 
 describe('matching by content', () => {
-    test('places the columns when the table has no positions', () => {
+    test('matches the columns when the table has no positions', () => {
         const table = mapBoxes(createStatement(), () => null);
         const page = createPartialPage(NEXT_ROWS, [1, 4]);
         expect(getAddedTexts(table, page).map((texts) => texts.slice(0, 2))).toEqual(
@@ -126,7 +126,7 @@ describe('matching by content', () => {
         );
     });
 
-    test('places a page with a single column', () => {
+    test('matches a page with a single column', () => {
         const page = createPartialPage(NEXT_ROWS, [1], OTHER_DISTANCE);
         expect(getAddedTexts(createStatement(), page)[0]).toEqual(['', 'Stationery', '', '', '']);
     });
