@@ -47,7 +47,7 @@ export function buildGrid({ lines, imageSize, cropCorners = null, greyImage = nu
 
     const textRows = describeTextRows(fragmentRows, columns, page.horizontalRulings);
     const blocks = joinWrappedLines(textRows, columns);
-    const rows = findRows(blocks, textRows, page.horizontalRulings);
+    const rows = findRows(blocks, textRows);
 
     const textCells = createCells(rows, columns, imageSize);
     const cells = greyImage

@@ -57,6 +57,15 @@ export function getBoundingBox(boxes, imageSize) {
     return { x: left, y: top, w: right - left, h: bottom - top };
 }
 
+/** Returns the smallest axis-aligned box around the axis-aligned `boxes`. */
+export function getUnionBox(boxes) {
+    const x = getMin(boxes, (box) => box.x);
+    const y = getMin(boxes, (box) => box.y);
+    const right = getMax(boxes, (box) => box.x + box.w);
+    const bottom = getMax(boxes, (box) => box.y + box.h);
+    return { x, y, w: right - x, h: bottom - y };
+}
+
 /** Tests by ray casting whether `point` lies inside `polygon`. */
 export function isInsidePolygon(point, polygon) {
     const crossedEdges = polygon.filter((from, index) => {
@@ -65,6 +74,26 @@ export function isInsidePolygon(point, polygon) {
         return point.x < from.x + ((point.y - from.y) / (to.y - from.y)) * (to.x - from.x);
     });
     return crossedEdges.length % 2 === 1;
+}
+
+export const getX = (point) => point.x;
+export const getY = (point) => point.y;
+
+/** Returns the midpoint of a horizontal extent. */
+export function getCentre({ left, right }) {
+    return (left + right) / 2;
+}
+
+export function getWidth({ left, right }) {
+    return right - left;
+}
+
+/** Returns the horizontal extent that covers all `extents`. */
+export function getExtent(extents) {
+    return {
+        left: getMin(extents, (extent) => extent.left),
+        right: getMax(extents, (extent) => extent.right),
+    };
 }
 
 /** Returns the length that two horizontal extents share; negative when they are apart. */

@@ -44,6 +44,26 @@ describe('ruling lines', () => {
         expect(readPhoto(page)).toEqual(['Less than 1 year|More than 5 years', '12%|40%']);
     });
 
+    test('join a header that has a line below it but none above', () => {
+        const page = `
+                       Start            End
+                       Month            Month
+            ----------------------------------------
+            Term       April            June`;
+        expect(readPhoto(page)).toEqual([
+            '|Staff with 1 year|Staff with 5 years',
+            'Share|Low|High',
+        ]);
+    });
+
+    test('outweigh one wide space in a ruled column', () => {
+        const page = `
+            |  Country  |  Fund  |  Total   EURbn  |
+            |  Austria  |  2.3   |  5.5            |
+            |  Cyprus   |  0.2   |  0.4            |`;
+        expect(readPhoto(page)[0]).toBe('Country|Fund|Total EURbn');
+    });
+
     test('separate lines that read as one wrapped cell', () => {
         const page = `
             Soup of the day,      4.50
@@ -122,6 +142,46 @@ describe('unread ink', () => {
             [0, 0],
             [1, 0],
         ]);
+    });
+
+    test('adds an unruled column whose heading was not read', () => {
+        const page = `
+            Pupil      10     ✓     12
+            Amal
+            Chen              ✓
+            Dora
+            Emil`;
+        expect(findUnreadPositions(page)).toEqual([
+            [0, 2],
+            [2, 2],
+        ]);
+    });
+
+    test('adds an unruled column without a heading when most rows have a mark', () => {
+        const page = `
+                Bolts       120
+            ✓   Washers     850
+            ✓   Hinges      160`;
+        expect(readPhoto(page)).toEqual(['|Bolts|120', '|Washers|850', '|Hinges|160']);
+    });
+
+    test('adds no column for marks to one side of their heading', () => {
+        const page = `
+            Item       Paid         Price
+            Bolts           ✓        0.15
+            Washers         ✓        0.05`;
+        expect(findUnreadPositions(page)).toEqual([
+            [1, 1],
+            [2, 1],
+        ]);
+    });
+
+    test('adds no column for one stray mark', () => {
+        const page = `
+            Bolts          120
+            Washers   ✓    850
+            Hinges         160`;
+        expect(readPhoto(page)).toEqual(['Bolts|120', 'Washers|850', 'Hinges|160']);
     });
 
     test('adds no column for an empty space between ruling lines', () => {

@@ -1,5 +1,6 @@
-import { toNormalised } from '../geometry.js';
-import { findUnreadMarks } from '../image/findUnreadMarks.js';
+import { getUnionBox, toNormalised, toPixels } from '../geometry.js';
+import { createMarkFinder } from '../image/createMarkFinder.js';
+import { addUnreadColumnSlots } from './addUnreadColumnSlots.js';
 import { EMPTY_GRID_CELL } from './createCells.js';
 import { findGridSlots } from './findGridSlots.js';
 
@@ -16,6 +17,32 @@ function getRegion(rowSlot, columnSlot, { toImage }, imageSize) {
     return corners.map((corner) => toNormalised(toImage(corner), imageSize));
 }
 
+/** Returns the mark in the normalised `bbox`, with its extent and height in page coordinates. */
+function measureMark(bbox, { toPage }, imageSize) {
+    const start = toPage(toPixels(bbox, imageSize));
+    const end = toPage(toPixels({ x: bbox.x + bbox.w, y: bbox.y + bbox.h }, imageSize));
+    return {
+        bbox,
+        left: Math.min(start.x, end.x),
+        right: Math.max(start.x, end.x),
+        height: Math.abs(end.y - start.y),
+    };
+}
+
+/** Returns a function that lists the marks in the region where two Slots cross. */
+function createSlotMarkFinder(greyImage, { imageAnalysis, transform }, imageSize) {
+    const findMarkBoxes = createMarkFinder(greyImage, imageAnalysis);
+    return (rowSlot, columnSlot) =>
+        findMarkBoxes(getRegion(rowSlot, columnSlot, transform, imageSize)).map((bbox) =>
+            measureMark(bbox, transform, imageSize),
+        );
+}
+
+function createUnreadCell(marks) {
+    if (marks.length === 0) return EMPTY_GRID_CELL;
+    return { text: '', confidence: 0, bbox: getUnionBox(marks.map((mark) => mark.bbox)) };
+}
+
 /** Removes the rows and columns that were added for a blank Slot and turned out to hold no ink. */
 function removeBlankSlots(cells, columnSlots) {
     const isColumnKept = columnSlots.map(
@@ -28,23 +55,20 @@ function removeBlankSlots(cells, columnSlots) {
 
 /**
  * Gives confidence 0 and a box to each position that holds ink but no text, so that it is flagged.
- * A ruled row or column that the recogniser skipped entirely is added in the same way.
+ * A column or a ruled row that the recogniser skipped entirely is added in the same way.
  */
 export function addUnreadMarks(textCells, { rows, columns, page, greyImage, imageSize }) {
-    const { rowSlots, columnSlots } = findGridSlots(rows, columns, page);
+    const findMarks = createSlotMarkFinder(greyImage, page, imageSize);
+    const { rowAxis, columnAxis } = findGridSlots(rows, columns, page);
+    const rowSlots = rowAxis.slots;
+    const columnSlots = columnAxis.isRuled
+        ? columnAxis.slots
+        : addUnreadColumnSlots(columnAxis.slots, { rowSlots, columns, textCells }, findMarks);
     const cells = rowSlots.map((rowSlot) =>
-        columnSlots.map(({ index }) => textCells[rowSlot.index]?.[index] ?? EMPTY_GRID_CELL),
+        columnSlots.map((columnSlot) => {
+            const cell = textCells[rowSlot.index]?.[columnSlot.index];
+            return cell?.text ? cell : createUnreadCell(findMarks(rowSlot, columnSlot));
+        }),
     );
-    const emptyPositions = cells.flatMap((rowCells, row) =>
-        rowCells.flatMap((cell, col) => (hasContent(cell) ? [] : { row, col })),
-    );
-    const regions = emptyPositions.map(({ row, col }) =>
-        getRegion(rowSlots[row], columnSlots[col], page.transform, imageSize),
-    );
-    const markBoxes = findUnreadMarks(greyImage, { ...page.imageAnalysis, regions });
-    emptyPositions.forEach(({ row, col }, index) => {
-        const bbox = markBoxes[index];
-        if (bbox) cells[row][col] = { text: '', confidence: 0, bbox };
-    });
     return removeBlankSlots(cells, columnSlots);
 }

@@ -1,8 +1,9 @@
+import { getCentre, getWidth } from '../geometry.js';
 import { getMax, getMedian, getMin, getShare } from '../../sheet/statistics.js';
 
 /**
  * The range that a row or a column takes up on the page. `index` is its index in the grid, or null
- * for a space between two ruling lines in which no text was recognised.
+ * for a range in which no text was recognised.
  * @typedef {{start: number, end: number, index: ?number}} Slot
  */
 
@@ -27,6 +28,7 @@ function findBlankSlots(positions, maxSize) {
  * Returns the Slots along one axis. In a ruled table they reach to the ruling lines.
  * @param {{start, end, textStart, textEnd}[]} ranges - The rows or the columns.
  * @param {number[]} positions - The ascending positions of the ruling lines that cross the table.
+ * @returns {{isRuled: boolean, slots: Slot[]}}
  */
 function findSlots(ranges, positions) {
     const positionsByGap = [...ranges, { textStart: Infinity }].map(({ textStart }, index) => {
@@ -35,7 +37,10 @@ function findSlots(ranges, positions) {
     });
     const ruledShare = getShare(positionsByGap, (gapPositions) => gapPositions.length > 0);
     if (ruledShare <= MIN_RULED_GAP_SHARE) {
-        return ranges.map(({ start, end }, index) => ({ start, end, index }));
+        return {
+            isRuled: false,
+            slots: ranges.map(({ start, end }, index) => ({ start, end, index })),
+        };
     }
     const slots = ranges.map(({ start, end }, index) => ({
         start: positionsByGap[index].at(-1) ?? start,
@@ -43,10 +48,11 @@ function findSlots(ranges, positions) {
         index,
     }));
     const maxSize = MAX_RELATIVE_SLOT_SIZE * getMedian(slots.map(({ start, end }) => end - start));
-    return positionsByGap.flatMap((gapPositions, index) => [
+    const allSlots = positionsByGap.flatMap((gapPositions, index) => [
         ...findBlankSlots(gapPositions, maxSize),
         ...slots.slice(index, index + 1),
     ]);
+    return { isRuled: true, slots: allSlots };
 }
 
 function getRowRange({ start, end, blocks }) {
@@ -62,7 +68,7 @@ function getRowRange({ start, end, blocks }) {
 }
 
 function getColumnRange({ start, end, left, right, typical }) {
-    const centre = (typical.left + typical.right) / 2;
+    const centre = getCentre(typical);
     return {
         start: Number.isFinite(start) ? start : left - COLUMN_MARGIN,
         end: Number.isFinite(end) ? end : right + COLUMN_MARGIN,
@@ -79,14 +85,14 @@ export function findGridSlots(rows, columns, { horizontalRulings, verticalRuling
         MIN_RULING_LENGTH_SHARE * (ranges.at(-1).end - ranges[0].start);
     const minWidth = getMinLength(columnRanges);
     const minHeight = getMinLength(rowRanges);
-    const longHorizontals = horizontalRulings.filter(({ left, right }) => right - left >= minWidth);
+    const longHorizontals = horizontalRulings.filter((ruling) => getWidth(ruling) >= minWidth);
     const longVerticals = verticalRulings.filter(({ top, bottom }) => bottom - top >= minHeight);
     return {
-        rowSlots: findSlots(
+        rowAxis: findSlots(
             rowRanges,
             longHorizontals.map(({ y }) => y),
         ),
-        columnSlots: findSlots(
+        columnAxis: findSlots(
             columnRanges,
             longVerticals.map(({ x }) => x),
         ),

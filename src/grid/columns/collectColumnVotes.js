@@ -1,4 +1,5 @@
 import { createVote } from '../findSeparators.js';
+import { getCentre, getWidth } from '../geometry.js';
 
 /** Boxes are padded, so a separator may pass this far inside one, in text heights. */
 export const BOX_PADDING = 0.15;
@@ -6,12 +7,12 @@ const MIN_INK_WIDTH = 0.25;
 /** What a separator costs at the narrowest space of a phrase, relative to one through a word. */
 const SPACE_COST = 0.1;
 const MAX_PROSE_WEIGHT = 0.25;
-/** In a row with enough vertical ruling lines, they take this share of the weight of its gaps. */
 const RULING_WEIGHT = 0.5;
+/** In a row with enough vertical ruling lines, a gap without one is seldom between cells. */
+const RULED_ROW_GAP_WEIGHT = 0.3;
 const MIN_RULING_COUNT = 3;
 /** In text heights. */
 const RULING_MARGIN = 0.2;
-const RULING_SCOPE = 0.6;
 
 /**
  * Returns the weight of each text row's votes. A row outside the table or with one phrase may be a
@@ -32,9 +33,9 @@ function getRowWeights(phraseRows) {
 }
 
 /** Returns the extent of the ink in a padded box; a narrow glyph keeps a minimal one. */
-function getInkExtent({ left, right }) {
-    const centre = (left + right) / 2;
-    const halfWidth = Math.max(MIN_INK_WIDTH, right - left - 2 * BOX_PADDING) / 2;
+function getInkExtent(box) {
+    const centre = getCentre(box);
+    const halfWidth = Math.max(MIN_INK_WIDTH, getWidth(box) - 2 * BOX_PADDING) / 2;
     return { start: centre - halfWidth, end: centre + halfWidth };
 }
 
@@ -59,15 +60,14 @@ export function collectColumnVotes(phraseRows) {
     const votes = [];
     phraseRows.forEach(({ phrases, rulingPositions }, rowIndex) => {
         const isRuled = rulingPositions.length >= MIN_RULING_COUNT;
-        const gapWeight = rowWeights[rowIndex] * (isRuled ? 1 - RULING_WEIGHT : 1);
+        const gapWeight = rowWeights[rowIndex] * (isRuled ? RULED_ROW_GAP_WEIGHT : 1);
         phrases.forEach((phrase, index) => {
             addPhraseVotes(votes, phrase, rowWeights[rowIndex]);
             if (index === 0) return;
             votes.push(createGapVote(phrases[index - 1], phrase, gapWeight * phrase.gapScores[0]));
         });
         for (const x of rulingPositions) {
-            const scope = { start: x - RULING_SCOPE, end: x + RULING_SCOPE };
-            votes.push(createVote(x - RULING_MARGIN, x + RULING_MARGIN, RULING_WEIGHT, scope));
+            votes.push(createVote(x - RULING_MARGIN, x + RULING_MARGIN, RULING_WEIGHT));
         }
     });
     return votes;

@@ -1,32 +1,30 @@
 import { findInterval, findSeparators } from '../findSeparators.js';
+import { getCentre, getExtent, getY } from '../geometry.js';
 import { getMax, getMedian, getMin, getShare } from '../../sheet/statistics.js';
 import { joinWords } from '../text/joinWords.js';
-import { isQuantity, isValue, startsInLowerCase } from '../text/textPatterns.js';
+import { isQuantity, isValue } from '../text/textPatterns.js';
 import { BOX_PADDING, collectColumnVotes } from './collectColumnVotes.js';
 
 /**
  * `start` and `end` are the separators, infinite at the table's sides; `left` and `right` bound
  * the text; `typical` has the medians of its edges.
  * @typedef {{start: number, end: number, left: number, right: number,
- *     typical: {left: number, right: number}, isLowerCase: boolean, holdsValues: boolean}} Column
+ *     typical: {left: number, right: number}, holdsValues: boolean}} Column
  */
 
 const MIN_SEPARATOR_SCORE = 0.4;
-/** A row with this many phrases belongs to the table even if most rows have more. */
-const TABLE_PHRASE_COUNT = 4;
 const MIN_TYPICAL_SHARE = 0.5;
 /** In text heights. */
 const MIN_SPARSE_COLUMN_GAP = 0.8;
 
 const getLeft = (phrase) => phrase.left;
 const getRight = (phrase) => phrase.right;
-const getY = (phrase) => phrase.y;
 
 /** Adds `isInTable`: the table runs from the first to the last row with the usual phrase count. */
 function markTableRows(phraseRows) {
     const counts = phraseRows.map(({ phrases }) => phrases.length);
     const usualCount = getMedian(counts.filter((count) => count > 1)) ?? 1;
-    const isFull = counts.map((count) => count >= Math.min(usualCount, TABLE_PHRASE_COUNT));
+    const isFull = counts.map((count) => count >= usualCount);
     const firstIndex = isFull.indexOf(true);
     const lastIndex = isFull.lastIndexOf(true);
     return phraseRows.map((row, index) => ({
@@ -39,8 +37,7 @@ function markTableRows(phraseRows) {
 function groupByInterval(phrases, separators) {
     const groups = [[], ...separators.map(() => [])];
     for (const phrase of phrases) {
-        const centre = (phrase.left + phrase.right) / 2;
-        const index = findInterval(separators, centre);
+        const index = findInterval(separators, getCentre(phrase));
         const crossesStart = phrase.left + 2 * BOX_PADDING < separators[index - 1];
         const crossesEnd = phrase.right - 2 * BOX_PADDING > separators[index];
         if (!crossesStart && !crossesEnd) groups[index].push(phrase);
@@ -76,11 +73,8 @@ function createColumn(phrases, start, end) {
     return {
         start,
         end,
-        left: getMin(phrases, getLeft),
-        right: getMax(phrases, getRight),
+        ...getExtent(phrases),
         typical: { left: getMedian(phrases.map(getLeft)), right: getMedian(phrases.map(getRight)) },
-        isLowerCase:
-            getShare(phrases, ({ words }) => startsInLowerCase(words[0].text)) >= MIN_TYPICAL_SHARE,
         holdsValues: getShare(phrases, ({ words }) => isValue(words[0].text)) >= MIN_TYPICAL_SHARE,
     };
 }

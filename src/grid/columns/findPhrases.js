@@ -1,4 +1,5 @@
 import { findInterval } from '../findSeparators.js';
+import { getCentre } from '../geometry.js';
 import { clamp, getMedian } from '../../sheet/statistics.js';
 import {
     estimateTextWidth,
@@ -6,6 +7,7 @@ import {
     isQuantity,
     startsInLowerCase,
 } from '../text/textPatterns.js';
+import { splitLeadingCounts } from './splitLeadingCounts.js';
 
 /**
  * Adjacent words that are probably in one cell. `gapScores[index]` rates the gap before
@@ -29,7 +31,6 @@ const MAX_SAMPLE_COUNT = 500;
 const MIN_SPACE_SAMPLE_COUNT = 3;
 const BULLET = /^[•·.●▪■◦]$/;
 const CURRENCY_SYMBOL = /^[$€£¥₹]$/;
-const DATE = /^\d+[./-]\d+[./-]\d+$/;
 const TIME_OR_YEAR = /^(?:(?:[01]\d|2[0-3])[0-5]\d|19\d\d)$/;
 const ADJACENT_NUMBERS = /[\d%)a-z] [-+$€£]?\d/;
 const SINGLE_VALUES = [
@@ -38,8 +39,6 @@ const SINGLE_VALUES = [
     /\d[./-]\d+[./-]\d+ \d+:\d/, // A date and a time.
     /^\d+ \d\/\d/, // A mixed fraction: "1 1/2".
 ];
-
-const getCentre = ({ left, right }) => (left + right) / 2;
 
 /** Measures the font, since recognisers pad their boxes by different amounts. */
 function measureSpacing(textRows) {
@@ -81,9 +80,8 @@ function isCurrencyPrefix(words, index, spacing) {
     return !followsAmount || (index >= 2 && isCurrencyPrefix(words, index - 2, spacing));
 }
 
-/** Tests for two complete numbers, or a date and a word, as opposed to the parts of one value. */
+/** Tests for two complete numbers, as opposed to the parts of one value. */
 function areSeparateValues(first, second) {
-    if (DATE.test(first) && hasLetter(second[0])) return true;
     if (TIME_OR_YEAR.test(first) && TIME_OR_YEAR.test(second)) return true;
     const text = `${first} ${second}`;
     return (
@@ -94,12 +92,22 @@ function areSeparateValues(first, second) {
     );
 }
 
+/** Tests whether `word` is in lower case, in a recognised line that does not start so. */
+function continuesSentence(word, words) {
+    if (!startsInLowerCase(word.text)) return false;
+    return !startsInLowerCase(words.find(({ lineIndex }) => lineIndex === word.lineIndex).text);
+}
+
 function scoreGap(words, index, spacing, rulingPositions) {
     const previous = words[index - 1];
     const word = words[index];
     const isSameLine = previous.lineIndex === word.lineIndex;
     if (word.isRotated) return isSameLine ? -1 : 1;
-    if (word.followsRuling || hasRulingBetween(previous, word, rulingPositions)) return 1;
+    if (word.followsRuling) return 1;
+    // A ruling line that stops at a spanning cell can be traced on through its letters.
+    if (hasRulingBetween(previous, word, rulingPositions) && !continuesSentence(word, words)) {
+        return 1;
+    }
     if (BULLET.test(previous.text) && hasLetter(word.text)) return -1;
     if (isCurrencyPrefix(words, index - 1, spacing)) return -1;
     if (isCurrencyPrefix(words, index, spacing) && isQuantity(previous.text)) return 1;
@@ -112,6 +120,19 @@ function scoreGap(words, index, spacing, rulingPositions) {
     return clamp(score, -1, 1);
 }
 
+function groupPhrases(words, gapScores, y) {
+    const phrases = [];
+    words.forEach((word, index) => {
+        const { left, right } = word;
+        if (gapScores[index] > 0) phrases.push({ words: [], gapScores: [], left, right, y });
+        const phrase = phrases[phrases.length - 1];
+        phrase.words.push(word);
+        phrase.gapScores.push(gapScores[index]);
+        phrase.right = Math.max(phrase.right, right);
+    });
+    return phrases;
+}
+
 /**
  * Splits the words of each text row into Phrases.
  * @returns {{y: number, phrases: Phrase[], rulingPositions: number[]}[]} `rulingPositions` are the
@@ -119,20 +140,14 @@ function scoreGap(words, index, spacing, rulingPositions) {
  */
 export function findPhrases(textRows, verticalRulings) {
     const spacing = measureSpacing(textRows);
-    return textRows.map(({ y, words }) => {
+    const phraseRows = textRows.map(({ y, words }) => {
         const rulingPositions = verticalRulings
             .filter(({ top, bottom }) => top < y && y < bottom)
             .map(({ x }) => x);
-        const phrases = [];
-        words.forEach((word, index) => {
-            const { left, right } = word;
-            const gapScore = index === 0 ? 1 : scoreGap(words, index, spacing, rulingPositions);
-            if (gapScore > 0) phrases.push({ words: [], gapScores: [], left, right, y });
-            const phrase = phrases[phrases.length - 1];
-            phrase.words.push(word);
-            phrase.gapScores.push(gapScore);
-            phrase.right = Math.max(phrase.right, right);
-        });
-        return { y, phrases, rulingPositions };
+        const gapScores = words.map((_, index) =>
+            index === 0 ? 1 : scoreGap(words, index, spacing, rulingPositions),
+        );
+        return { y, phrases: groupPhrases(words, gapScores, y), rulingPositions };
     });
+    return splitLeadingCounts(phraseRows);
 }

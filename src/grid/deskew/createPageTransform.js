@@ -1,4 +1,5 @@
-import { getMax, getMean, getMin } from '../../sheet/statistics.js';
+import { getCentre, getExtent, getY } from '../geometry.js';
+import { getMax, getMean } from '../../sheet/statistics.js';
 import { collectGuides } from './collectGuides.js';
 import { fitColumnOffset } from './fitColumnOffset.js';
 import { fitRowOffset } from './fitRowOffset.js';
@@ -30,9 +31,8 @@ function measureLine(words, frame, textHeight) {
         const halfWidth = box.width / textHeight / 2;
         return { left: x - halfWidth, right: x + halfWidth, y };
     });
-    const left = getMin(extents, (extent) => extent.left);
-    const right = getMax(extents, (extent) => extent.right);
-    return { x: (left + right) / 2, y: getMean(extents, (extent) => extent.y), left, right };
+    const extent = getExtent(extents);
+    return { x: getCentre(extent), y: getMean(extents, getY), ...extent };
 }
 
 /**

@@ -1,4 +1,4 @@
-import { getCorners, isInsidePolygon, toNormalised, toPixels } from '../geometry.js';
+import { getCorners, getX, getY, isInsidePolygon, toNormalised, toPixels } from '../geometry.js';
 import { findRulingLines } from '../image/findRulingLines.js';
 import { getMax, getMean, getMedian, getMin } from '../../sheet/statistics.js';
 import { readLines } from '../text/readLines.js';
@@ -15,9 +15,6 @@ import { estimateTextAngle } from './estimateTextAngle.js';
 const NO_RULING_LINES = { horizontal: [], vertical: [] };
 /** As a share of the image's long edge. It bounds the page's size when boxes are degenerate. */
 const MIN_TEXT_HEIGHT = 1 / 1000;
-
-const getX = (point) => point.x;
-const getY = (point) => point.y;
 
 function measureTextHeight(wordsByLine, { width, height }) {
     const lineHeights = wordsByLine.map((words) => getMax(words, ({ box }) => box.height));

@@ -12,7 +12,7 @@ const LINKED_BOX_COUNT = 3;
 const MAX_LINK_COUNT = 300;
 
 /** Pairs each box with the few boxes above it that cover its horizontal centre. */
-function linkNeighbours(boxes) {
+function linkColumnNeighbours(boxes) {
     const boxesByBucket = new Map();
     const links = [];
     for (const box of [...boxes].sort((first, second) => first.y - second.y)) {
@@ -52,7 +52,7 @@ export function fitColumnOffset(boxes, guides, radius) {
         return { terms, target: to[edge] - from[edge], deviation, weight: 0 };
     };
     // Two boxes of a column share their left edge, their centre or their right edge.
-    const alternatives = linkNeighbours(boxes)
+    const alternatives = linkColumnNeighbours(boxes)
         .map(({ from, to }) =>
             ['left', 'x', 'right'].map((edge) => createEquation(from, to, edge, LINK_DEVIATION)),
         )

@@ -14,7 +14,7 @@ const BUCKETS_PER_TEXT_HEIGHT = 4;
 const MAX_LINK_COUNT = 300;
 
 /** Pairs each box with the nearest box on its left at about the same corrected height. */
-function linkNeighbours(boxes, coefficients, maxLength) {
+function linkRowNeighbours(boxes, coefficients, maxLength) {
     const reach = Math.ceil(MAX_LINK_OFFSET * BUCKETS_PER_TEXT_HEIGHT);
     const lastEntryByBucket = new Map();
     const links = [];
@@ -69,7 +69,7 @@ export function fitRowOffset(boxes, guides, radius) {
     const priorDeviations = TERM_DEVIATIONS.map((deviation) => deviation * radius);
     let coefficients = fitLeastSquares(guideEquations, priorDeviations);
     for (const maxLength of LINK_LENGTHS) {
-        const equations = linkNeighbours(sortedBoxes, coefficients, maxLength)
+        const equations = linkRowNeighbours(sortedBoxes, coefficients, maxLength)
             .map(({ from, to }) => createEquation(from, to, LINK_DEVIATION))
             .concat(guideEquations);
         for (const equation of equations) reweightEquation(equation, coefficients);

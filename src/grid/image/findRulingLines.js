@@ -24,7 +24,7 @@ const MIN_MERGE_DISTANCE = 3.5;
  * `textHeight` is a fraction of the image height, `angle` is the text direction in radians
  * (clockwise, in pixel space) and `textBoxes` are the normalised quads of the recognised text.
  * Returns normalised polylines: `horizontal` along the text, `vertical` across it, and `edges`,
- * the outlines of both before merging, which findUnreadMarks masks.
+ * the outlines of both before merging, which createMarkFinder masks.
  */
 export function findRulingLines(greyImage, { textHeight, angle, textBoxes }) {
     const fittedImage = fitImageToText(greyImage, textHeight);

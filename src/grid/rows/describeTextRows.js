@@ -11,6 +11,8 @@ const MIN_PITCH_SAMPLE_COUNT = 2;
 /** Rows are further apart than wrapped lines, so the row pitch is among the larger pitches. */
 const ROW_PITCH_QUANTILE = 0.75;
 
+const hasKey = ({ fragments }) => fragments[0].col === 0;
+
 /** Returns the number of text rows up to the last one that has labels above columns of values. */
 function findHeaderEnd(textRows, columns) {
     let headerEnd = 0;
@@ -28,6 +30,14 @@ function findHeaderEnd(textRows, columns) {
     return headerEnd;
 }
 
+/** Returns the number of text rows above the first ruling line if they can be one row, else 0. */
+function findRuledHeaderEnd(textRows, pairsByTextRow, bands) {
+    const end = bands[0].textRowIndices.length;
+    if (end === textRows.length || end > MAX_HEADER_TEXT_ROW_COUNT) return 0;
+    const keyCount = textRows.slice(0, end).filter(hasKey).length;
+    return keyCount <= 1 && !pairsByTextRow.slice(0, end).flat().some(isValuePair) ? end : 0;
+}
+
 function getWindow(values, index) {
     const start = Math.max(0, index - PITCH_WINDOW_RADIUS);
     return values.slice(start, index + PITCH_WINDOW_RADIUS + 1).filter(Boolean);
@@ -37,20 +47,17 @@ function getWindow(values, index) {
  * Returns the usual distance between rows around each text row. Values on consecutive text rows
  * give it exactly; otherwise text rows with several fragments are the likeliest to start a row.
  */
-function measureRowPitches(textRows, pairsByTextRow, bands) {
+function measureRowPitches(textRows, pairsByTextRow) {
     const valuePitches = pairsByTextRow.map((pairs, index) => {
         const isConsecutive = ({ upper }) => upper.col > 0 && upper.textRowIndex === index - 1;
         const startsRow = pairs.some((pair) => isValuePair(pair) && isConsecutive(pair));
         // Beside a wrapped cell the values are further apart than the rows' nearest lines.
         return startsRow ? getMin(pairs, ({ pitch }) => pitch) : null;
     });
+    // The space below the header is often larger.
     const headerIndex = textRows.findIndex(({ fragments }) => fragments.length > 1);
-    // The space below the header and around the ruling line of a group is often larger.
-    const isPadded = (index) =>
-        index <= headerIndex + 1 ||
-        (bands[index] !== bands[index - 1] && !bands[index - 1].isSingleRow);
     const startPitches = textRows.map(({ y, fragments }, index) =>
-        fragments.length > 1 && !isPadded(index) ? y - textRows[index - 1].y : null,
+        fragments.length > 1 && index > headerIndex + 1 ? y - textRows[index - 1].y : null,
     );
     return textRows.map(({ y }, index) => {
         const samples = getWindow(valuePitches, index);
@@ -69,8 +76,11 @@ function measureRowPitches(textRows, pairsByTextRow, bands) {
 export function describeTextRows(textRows, columns, rulings) {
     const pairsByTextRow = findStackedPairs(textRows, rulings);
     const bands = findBands(textRows, pairsByTextRow, columns, rulings);
-    const headerEnd = findHeaderEnd(textRows, columns);
-    const rowPitches = measureRowPitches(textRows, pairsByTextRow, bands);
+    const headerEnd = Math.max(
+        findHeaderEnd(textRows, columns),
+        findRuledHeaderEnd(textRows, pairsByTextRow, bands),
+    );
+    const rowPitches = measureRowPitches(textRows, pairsByTextRow);
     return textRows.map(({ y, fragments }, index) => ({
         y,
         fragments,
@@ -78,7 +88,7 @@ export function describeTextRows(textRows, columns, rulings) {
         band: bands[index],
         // A title has text in the first column only.
         isHeader: index < headerEnd && fragments.some(({ col }) => col > 0),
-        hasKey: fragments[0].col === 0,
+        hasKey: hasKey({ fragments }),
         hasAmount: fragments.some(
             ({ col, isValue }) => isValue && col > 0 && columns[col].holdsValues,
         ),

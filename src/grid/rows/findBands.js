@@ -1,5 +1,5 @@
 import { findInterval } from '../findSeparators.js';
-import { getOverlap } from '../geometry.js';
+import { getOverlap, getWidth } from '../geometry.js';
 import { getMax, getShare, getSum } from '../../sheet/statistics.js';
 import { startsInLowerCase } from '../text/textPatterns.js';
 import { isValuePair } from './findStackedPairs.js';
@@ -30,7 +30,7 @@ function splitAtRulings(textRows, columns, rulings) {
             findInterval(positions, bottom),
         );
         const length = getSum(between, (ruling) => Math.max(0, getOverlap(ruling, table)));
-        return length > MIN_RULED_WIDTH_SHARE * (table.right - table.left);
+        return length > MIN_RULED_WIDTH_SHARE * getWidth(table);
     };
     const bands = [];
     textRows.forEach(({ y }, index) => {

@@ -1,22 +1,19 @@
 import { createVote, findInterval, findSeparators } from '../findSeparators.js';
 
-/** Every vote of this weight gets a separator; the two small weights only choose its position. */
-const REQUIRED_WEIGHT = 1;
-const RULING_WEIGHT = 0.02;
-const TEXT_WEIGHT = -0.005;
+/** Every vote gets a separator. */
+const VOTE_WEIGHT = 1;
 /** In text heights. */
 const TEXT_MARGIN = 0.3;
-const RULING_MARGIN = 0.1;
 const MIN_ROW_DISTANCE = 0.9;
 /** Text rows nearer than this share of the row pitch are one row with unlevel cells. */
 const MIN_ROW_PITCH_SHARE = 0.75;
 
 function createGapVote(upperY, lowerY) {
     const margin = Math.min(TEXT_MARGIN, (lowerY - upperY) / 3);
-    return createVote(upperY + margin, lowerY - margin, REQUIRED_WEIGHT);
+    return createVote(upperY + margin, lowerY - margin, VOTE_WEIGHT);
 }
 
-/** Requires a separator between each two blocks of a column, and prefers none through a block. */
+/** Requires a separator between each two blocks of a column. */
 function collectBlockVotes(blocks) {
     const votes = [];
     const lastBlockByCol = [];
@@ -26,7 +23,6 @@ function collectBlockVotes(blocks) {
             if (above) votes.push(createGapVote(above.bottom, block.top));
             lastBlockByCol[col] = block;
         }
-        votes.push(createVote(block.top - TEXT_MARGIN, block.bottom + TEXT_MARGIN, TEXT_WEIGHT));
     }
     return votes;
 }
@@ -58,13 +54,9 @@ function collectTextRowVotes(textRows, blocks) {
  * Groups Blocks into rows. A block that spans several rows goes into the first.
  * @returns {{start: number, end: number, blocks: Block[]}[]}
  */
-export function findRows(blocks, textRows, rulings) {
-    const votes = [
-        ...collectBlockVotes(blocks),
-        ...collectTextRowVotes(textRows, blocks),
-        ...rulings.map(({ y }) => createVote(y - RULING_MARGIN, y + RULING_MARGIN, RULING_WEIGHT)),
-    ];
-    const separators = findSeparators(votes, REQUIRED_WEIGHT / 2);
+export function findRows(blocks, textRows) {
+    const votes = [...collectBlockVotes(blocks), ...collectTextRowVotes(textRows, blocks)];
+    const separators = findSeparators(votes, VOTE_WEIGHT / 2);
     const rows = [-Infinity, ...separators].map((start, index) => ({
         start,
         end: separators[index] ?? Infinity,

@@ -1,7 +1,7 @@
 import { getAlignmentError } from '../geometry.js';
 import { getMax, getMean } from '../../sheet/statistics.js';
 import { isValuePair } from './findStackedPairs.js';
-import { isTight, scoreContinuation } from './scoreContinuation.js';
+import { addsAmount, isTight, scoreContinuation } from './scoreContinuation.js';
 
 /**
  * The lines of one cell. `top` and `bottom` are the centres of the first and last; `hasKey` means
@@ -35,9 +35,7 @@ function decideByStructure(pair) {
     if (pair.pitch > MAX_WRAP_PITCH) return false;
     if (isValuePair(pair) && column.holdsValues) return isWrappedKey(pair);
     if (isHeader) return true;
-    if (lower.isValue && column.holdsValues) return false;
-    const startsBody = upperRow.isHeader && lower.col === 0 && !isTight(pair);
-    return startsBody ? false : null;
+    return lower.isValue && column.holdsValues ? false : null;
 }
 
 /**
@@ -74,6 +72,7 @@ function createBlock({ col, lastCol, y }, textRow) {
 export function joinWrappedLines(textRows, columns) {
     const blocks = [];
     const blockByFragment = new Map();
+    let hasAmountsOnLaterLines = false;
     for (const textRow of textRows) {
         const pairs = textRow.pairs.map((pair) => ({
             ...pair,
@@ -82,9 +81,11 @@ export function joinWrappedLines(textRows, columns) {
             colCount: columns.length,
             upperRow: textRows[pair.upper.textRowIndex],
             lowerRow: textRow,
+            hasAmountsOnLaterLines,
         }));
         // A single column is a list or a paragraph, which keeps one line per row.
         const continuations = columns.length > 1 ? selectContinuations(pairs) : [];
+        hasAmountsOnLaterLines ||= continuations.some(addsAmount);
         for (const { lower, block } of continuations) blockByFragment.set(lower, block);
         for (const fragment of textRow.fragments) {
             if (!blockByFragment.has(fragment)) {

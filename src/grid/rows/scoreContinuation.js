@@ -1,10 +1,10 @@
-import { getAlignmentError } from '../geometry.js';
+import { getAlignmentError, getWidth } from '../geometry.js';
 import { getSum } from '../../sheet/statistics.js';
 import { startsInLowerCase } from '../text/textPatterns.js';
 
-/** Pitches, as shares of the row pitch, that are clearly smaller and larger than it. */
+/** Pitches, as shares of the row pitch, that are clearly and slightly smaller than it. */
 const TIGHT_PITCH = 0.8;
-const LOOSE_PITCH = 1.15;
+const REDUCED_PITCH = 0.9;
 /** The lines of a cell are evenly spaced: this multiple of an adjacent pitch starts a new one. */
 const PARAGRAPH_PITCH = 1.25;
 /** In text heights. */
@@ -16,14 +16,16 @@ const OPEN_ENDING = /(?:[,&/、，-]|\([^)]*|\b(?:and|or|of|the|for|in|to|with|f
 /** An aside such as "(per 100 g)", but not an item number such as "(a)". */
 const PARENTHETICAL = /^\([^)]{3}/;
 
-const getWidth = ({ left, right }) => right - left;
-
 export function isTight({ pitch, lowerRow }) {
     return pitch < TIGHT_PITCH * lowerRow.rowPitch;
 }
 
-function isLoose({ pitch, adjacentPitch, lowerRow }) {
-    return pitch > LOOSE_PITCH * lowerRow.rowPitch || pitch > PARAGRAPH_PITCH * adjacentPitch;
+function isPitchReduced({ pitch, lowerRow }) {
+    return pitch < REDUCED_PITCH * lowerRow.rowPitch;
+}
+
+function startsParagraph({ pitch, adjacentPitch }) {
+    return pitch > PARAGRAPH_PITCH * adjacentPitch;
 }
 
 /** Tests whether the first word of `lower` would have fitted at the end of `upper`. */
@@ -35,14 +37,24 @@ function isOutdented({ upper, lower }) {
     return lower.left < upper.left && getAlignmentError(upper, lower) > MIN_INDENT;
 }
 
-function continuesInLowerCase({ lower, block, column }) {
-    const isLowerCaseUsual = column.isLowerCase && startsInLowerCase(block.fragments[0].text);
-    return startsInLowerCase(lower.text) && !isLowerCaseUsual;
-}
-
 /** A cell that ruling lines leave open beside several rows is exempt: it spans those rows. */
 function repeatsAmount({ upperRow, lowerRow, block }) {
     return block.hasAmount && lowerRow.hasAmount && upperRow.band === lowerRow.band;
+}
+
+/** Tests whether `lower` is level with amounts, and the lines above it in a body cell are not. */
+export function addsAmount({ upperRow, lowerRow, block }) {
+    return lowerRow.hasAmount && !block.hasAmount && !upperRow.isHeader;
+}
+
+/**
+ * Tests for a label that ends level with its amounts, as an earlier one did. The line below a
+ * section heading differs: it is indented, or a row pitch away although it would have fitted.
+ */
+function wrapsLikeEarlierLabel(pair) {
+    if (!pair.hasAmountsOnLaterLines || !addsAmount(pair)) return false;
+    const isFlushLeft = Math.abs(pair.upper.left - pair.lower.left) < MIN_INDENT;
+    return isFlushLeft && (isPitchReduced(pair) || !hasRoomForNextWord(pair));
 }
 
 function lacksKey({ lowerRow, block }) {
@@ -57,19 +69,20 @@ function isSparse({ lowerRow, colCount }) {
 /** Signs that `lower` continues the cell of `upper` (weight > 0) or starts a cell (weight < 0). */
 const EVIDENCE = [
     // Spacing and alignment.
-    { weight: 2.5, test: isTight },
-    { weight: -2, test: isLoose },
+    { weight: 1.5, test: isPitchReduced },
+    { weight: 1, test: isTight },
+    { weight: -2, test: startsParagraph },
     { weight: -1, test: hasRoomForNextWord },
     { weight: -1.5, test: isOutdented },
     // Wording.
-    { weight: 2, test: continuesInLowerCase },
+    { weight: 2, test: ({ lower }) => startsInLowerCase(lower.text) },
     { weight: 2.5, test: ({ lower }) => PARENTHETICAL.test(lower.text) },
     { weight: 1.5, test: ({ upper }) => !upper.isValue && OPEN_ENDING.test(upper.text) },
     { weight: -2, test: ({ upper }) => upper.text.endsWith(':') },
-    { weight: -1.5, test: ({ upper }) => upper.isValue },
     // The other columns: a row has one key, on its first line, and one line of amounts.
     { weight: 1, test: lacksKey },
     { weight: 1.5, test: (pair) => lacksKey(pair) && isSparse(pair) },
+    { weight: 1.5, test: wrapsLikeEarlierLabel },
     { weight: -3, test: repeatsAmount },
 ];
 

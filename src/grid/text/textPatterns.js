@@ -53,6 +53,10 @@ export function startsInLowerCase(text) {
     return text[0] !== text[0].toUpperCase();
 }
 
+export function startsInUpperCase(text) {
+    return text[0] !== text[0].toLowerCase();
+}
+
 /** Joins two pieces of text with a space, except within a script that has no spaces. */
 export function joinTexts(first, second) {
     const isUnspaced =

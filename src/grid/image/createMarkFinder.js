@@ -1,7 +1,6 @@
 import { getMax, getMedian, getMin } from '../../sheet/statistics.js';
 import { estimateNoise } from './estimateNoise.js';
 import { findInkComponents } from './findInkComponents.js';
-import { findRulingLines } from './findRulingLines.js';
 import { fitImageToText } from './fitImageToText.js';
 import { convertToPixels, createMask, createSegmentQuad, padQuad, visitSpans } from './quads.js';
 import { selectMarks } from './selectMarks.js';
@@ -23,22 +22,20 @@ const MIN_CONTRAST_TO_TEXT = 0.2;
 const TEXT_SAMPLE_COUNT = 40;
 
 /**
- * Returns, for each of `regions` (the normalised quads of cells without text), the normalised box
- * of the ink that the recogniser skipped there, or null. The other options are those of
- * findRulingLines, and `rulingLines` is its result, where the caller already has it.
+ * Returns a function that lists the marks (ink that the recogniser skipped) in a normalised quad,
+ * as normalised boxes. `rulingLines` is the result of findRulingLines for the other options.
+ * @returns {(region: Point[]) => Box[]}
  */
-export function findUnreadMarks(greyImage, { regions, rulingLines, ...textLayout }) {
-    if (regions.length === 0) return [];
-    const fittedImage = fitImageToText(greyImage, textLayout.textHeight);
-    if (fittedImage === null) return regions.map(() => null);
-    const { edges } = rulingLines ?? findRulingLines(greyImage, textLayout);
-    const image = prepareImage(fittedImage, textLayout.textBoxes, edges);
+export function createMarkFinder(greyImage, { textHeight, angle, textBoxes, rulingLines }) {
+    const fittedImage = fitImageToText(greyImage, textHeight);
+    if (fittedImage === null) return () => [];
+    const image = prepareImage(fittedImage, textBoxes, rulingLines.edges);
     const inset = REGION_INSET * image.textSize;
-    return regions.map((region) => {
+    return (region) => {
         const quad = padQuad(convertToPixels(region, image), -inset, -inset);
-        const marks = selectMarks(findInkComponents(image, quad), image, textLayout.angle);
-        return marks.length > 0 ? getInkBox(marks.flat(), image) : null;
-    });
+        const marks = selectMarks(findInkComponents(image, quad), image, angle);
+        return marks.map((inkPixels) => getInkBox(inkPixels, image));
+    };
 }
 
 /** Adds `mask`, which covers the recognised text and the rules, and the contrasts of ink. */
@@ -94,14 +91,14 @@ function measureLevelRange(image, quad) {
 }
 
 function getInkBox(inkPixels, { width, height }) {
-    const getX = ({ index }) => index % width;
-    const getY = ({ index }) => Math.floor(index / width);
-    const left = getMin(inkPixels, getX);
-    const top = getMin(inkPixels, getY);
+    const getPixelColumn = ({ index }) => index % width;
+    const getPixelRow = ({ index }) => Math.floor(index / width);
+    const left = getMin(inkPixels, getPixelColumn);
+    const top = getMin(inkPixels, getPixelRow);
     return {
         x: left / width,
         y: top / height,
-        w: (getMax(inkPixels, getX) + 1 - left) / width,
-        h: (getMax(inkPixels, getY) + 1 - top) / height,
+        w: (getMax(inkPixels, getPixelColumn) + 1 - left) / width,
+        h: (getMax(inkPixels, getPixelRow) + 1 - top) / height,
     };
 }

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { findUnreadMarks } from '../../../src/grid/image/findUnreadMarks.js';
+import { createMarkFinder } from '../../../src/grid/image/createMarkFinder.js';
+import { findRulingLines } from '../../../src/grid/image/findRulingLines.js';
 import {
     createHorizontalRule,
     createRectangle,
@@ -41,16 +42,18 @@ const CONDITIONS = [
     ['beside small text', { zoom: 0.6 }],
 ];
 
+function findMarks(greyImage, textLayout, regions) {
+    const rulingLines = findRulingLines(greyImage, textLayout);
+    return regions.flatMap(createMarkFinder(greyImage, { ...textLayout, rulingLines }));
+}
+
 function findMark({ marks = [], background = createRules(), region = CELL_BOX, ...pageOptions }) {
     const page = renderPage({
         words: OTHER_WORDS,
         shapes: [...background, ...marks],
         ...pageOptions,
     });
-    return findUnreadMarks(page.greyImage, {
-        ...page.textLayout,
-        regions: [page.toQuad(region)],
-    })[0];
+    return findMarks(page.greyImage, page.textLayout, [page.toQuad(region)])[0] ?? null;
 }
 
 describe('a cell with unread ink', () => {
@@ -140,11 +143,8 @@ test('returns a box within the image, or null, for any image and regions', () =>
     });
     const isWithinImage = ({ x, y, w, h }) => x >= 0 && y >= 0 && Math.max(x + w, y + h) < 1 + 1e-9;
     fc.assert(
-        fc.property(image, options, (greyImage, markOptions) => {
-            const boxes = findUnreadMarks(greyImage, markOptions);
-            expect(boxes.map((box) => box === null || isWithinImage(box))).toEqual(
-                markOptions.regions.map(() => true),
-            );
+        fc.property(image, options, (greyImage, { regions, ...textLayout }) => {
+            expect(findMarks(greyImage, textLayout, regions).every(isWithinImage)).toBe(true);
         }),
         { seed: 1, numRuns: 300 },
     );
