@@ -29,6 +29,20 @@ function rankDigitMisreading(digits, impliedDigits) {
     return digits.length === impliedDigits.length ? wrongDigit : lostOrExtraDigit;
 }
 
+/**
+ * Rejects most terms without formatting them: one misread digit changes a value by a whole number,
+ * or by one digit of its fraction.
+ */
+function mayDifferByOneDigit(difference, decimalCount) {
+    for (let count = 0; count <= decimalCount; count++) {
+        const unitCount = Math.abs(difference) * 10 ** count;
+        if (Math.abs(unitCount - Math.round(unitCount)) < EPSILON * 10 ** count) {
+            return count === 0 || Math.round(unitCount) < 10;
+        }
+    }
+    return false;
+}
+
 function findLostDecimalCount({ value, decimalCount }, impliedValue) {
     for (let count = 1; decimalCount === 0 && count <= MAX_LOST_DECIMAL_COUNT; count++) {
         if (value !== 0 && Math.abs(value * getUnit(count) - impliedValue) < EPSILON) {
@@ -48,11 +62,13 @@ function classifyMisreading(number, impliedValue, format) {
     if (lostDecimalCount !== null && lostDecimalCount <= format.decimalCount) {
         return { rank: MISREADING_RANKS.lostSeparator, decimalCount: lostDecimalCount };
     }
-    const impliedDigits = impliedValue.toFixed(decimalCount);
-    if (Math.abs(Number(impliedDigits) - impliedValue) > EPSILON || value * impliedValue < 0) {
+    if (value * impliedValue < 0 || !mayDifferByOneDigit(impliedValue - value, decimalCount)) {
         return null;
     }
-    const rank = rankDigitMisreading(value.toFixed(decimalCount), impliedDigits);
+    const rank = rankDigitMisreading(
+        value.toFixed(decimalCount),
+        impliedValue.toFixed(decimalCount),
+    );
     return rank === null ? null : { rank, decimalCount };
 }
 

@@ -113,6 +113,20 @@ test.each([
     expect(findFlags(buildReceipt(`Tape | ${text}`, 'Total | 73.60'))).toMatchObject([{ row: 4 }]);
 });
 
+test('unread marks in one section do not hide a misread subtotal in another', () => {
+    const lines = [
+        [UNREAD, '3.15'],
+        ['3.00', '4.75'],
+        ['4.00', '5.15'],
+        ['5.00', '6.15'],
+        ['6.00', '7.15'],
+    ].flatMap(([cost, subtotal]) => [`Tea | ${cost}`, 'Milk | 1.15', `Subtotal | ${subtotal}`]);
+    expect(findFlags(buildTable(['Item | Cost', ...lines]))).toMatchObject([
+        { reason: 'unreadMarks' },
+        { reason: 'totalMismatch' },
+    ]);
+});
+
 test('a total that fails in every column is not treated as a sum of those rows', () => {
     const table = buildTable([
         'Region | Men | Women',
