@@ -51,7 +51,7 @@ export function buildGrid({ lines, imageSize, cropCorners = null, greyImage = nu
 
     const textCells = createCells(rows, columns, imageSize);
     const cells = greyImage
-        ? addUnreadMarks(textCells, { rows, columns, page, greyImage, imageSize })
+        ? addUnreadMarks(textCells, { rows, columns }, { page, greyImage, imageSize, cropCorners })
         : textCells;
     return createGrid(cells, page.textAngle);
 }

@@ -1,3 +1,6 @@
+import { findInterval } from '../findSeparators.js';
+import { getExtent } from '../geometry.js';
+
 /** In text heights. */
 const MIN_GAP_WIDTH = 1.5;
 const MARGIN_WIDTH = 4;
@@ -10,13 +13,16 @@ const MIN_COLUMN_DISTANCE = 0.8;
 const MIN_MARK_COUNT = 2;
 const MIN_MARKED_ROW_SHARE = 0.5;
 
-/** Returns the horizontal ranges between the text of the columns, and beside the table. */
-function findGaps(columns) {
+/** Returns the ranges between the text of the columns, and beside it as far as the table reaches. */
+function findGaps(columns, horizontalRulings) {
+    const { left, right } = getExtent(columns);
+    const margins = { left: left - MARGIN_WIDTH, right: right + MARGIN_WIDTH };
+    const table = getExtent([margins, ...horizontalRulings]);
     const extents = columns.map((column) => column.typical);
     return [...extents, null]
         .map((extent, index) => ({
-            start: extents[index - 1]?.right ?? columns[0].left - MARGIN_WIDTH,
-            end: extent?.left ?? columns.at(-1).right + MARGIN_WIDTH,
+            start: extents[index - 1]?.right ?? table.left,
+            end: extent?.left ?? table.right,
         }))
         .filter(({ start, end }) => end - start >= MIN_GAP_WIDTH)
         .map(({ start, end }) => ({ start: start + TEXT_CLEARANCE, end: end - TEXT_CLEARANCE }));
@@ -36,22 +42,29 @@ function clusterMarks(marks) {
     return clusters;
 }
 
+/** Returns the index of the first row with several cells of text, which skips a title; else 0. */
+function findHeadingRow(textCells) {
+    const hasSeveralTexts = (cells) => cells.filter(({ text }) => text).length > 1;
+    return Math.max(0, textCells.findIndex(hasSeveralTexts));
+}
+
 /**
  * Returns the clusters of marks that are columns. Marks in empty positions can belong to the column
  * around them, so a cluster must lie beside that column's heading, or beside its text in most rows.
  */
-function findUnreadColumns({ rowSlots, columns, textCells }, findMarks) {
-    const marks = findGaps(columns).flatMap((gap) =>
+function findUnreadColumns({ rowSlots, columns, textCells, horizontalRulings }, findMarks) {
+    const marks = findGaps(columns, horizontalRulings).flatMap((gap) =>
         rowSlots.flatMap((rowSlot) =>
             findMarks(rowSlot, gap)
                 .filter(({ height }) => height >= MIN_MARK_HEIGHT)
                 .map(({ left, right }) => ({ left, right, row: rowSlot.index })),
         ),
     );
-    const headingRow = textCells.findIndex((cells) => cells.filter(({ text }) => text).length > 1);
+    const headingRow = findHeadingRow(textCells);
+    const separators = columns.slice(1).map((column) => column.start);
     return clusterMarks(marks).filter(({ start, end, rows }) => {
-        const col = columns.findIndex((column) => (start + end) / 2 < column.end);
-        const occupiedRows = [...rows].filter((row) => textCells[row]?.at(col).text);
+        const col = findInterval(separators, (start + end) / 2);
+        const occupiedRows = [...rows].filter((row) => textCells[row]?.[col].text);
         return (
             rows.size >= MIN_MARK_COUNT &&
             (occupiedRows.includes(headingRow) ||

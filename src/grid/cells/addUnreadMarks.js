@@ -1,4 +1,4 @@
-import { getUnionBox, toNormalised, toPixels } from '../geometry.js';
+import { getUnionBox, isInsidePolygon, toNormalised, toPixels } from '../geometry.js';
 import { createMarkFinder } from '../image/createMarkFinder.js';
 import { addUnreadColumnSlots } from './addUnreadColumnSlots.js';
 import { EMPTY_GRID_CELL } from './createCells.js';
@@ -29,13 +29,15 @@ function measureMark(bbox, { toPage }, imageSize) {
     };
 }
 
-/** Returns a function that lists the marks in the region where two Slots cross. */
-function createSlotMarkFinder(greyImage, { imageAnalysis, transform }, imageSize) {
-    const findMarkBoxes = createMarkFinder(greyImage, imageAnalysis);
+/** Returns a function that lists the marks inside the crop where two Slots cross. */
+function createSlotMarkFinder({ page, greyImage, imageSize, cropCorners }) {
+    const findMarkBoxes = createMarkFinder(greyImage, page.imageAnalysis);
+    const isInCrop = ({ x, y, w, h }) =>
+        !cropCorners || isInsidePolygon({ x: x + w / 2, y: y + h / 2 }, cropCorners);
     return (rowSlot, columnSlot) =>
-        findMarkBoxes(getRegion(rowSlot, columnSlot, transform, imageSize)).map((bbox) =>
-            measureMark(bbox, transform, imageSize),
-        );
+        findMarkBoxes(getRegion(rowSlot, columnSlot, page.transform, imageSize))
+            .filter(isInCrop)
+            .map((bbox) => measureMark(bbox, page.transform, imageSize));
 }
 
 function createUnreadCell(marks) {
@@ -57,13 +59,15 @@ function removeBlankSlots(cells, columnSlots) {
  * Gives confidence 0 and a box to each position that holds ink but no text, so that it is flagged.
  * A column or a ruled row that the recogniser skipped entirely is added in the same way.
  */
-export function addUnreadMarks(textCells, { rows, columns, page, greyImage, imageSize }) {
-    const findMarks = createSlotMarkFinder(greyImage, page, imageSize);
-    const { rowAxis, columnAxis } = findGridSlots(rows, columns, page);
+export function addUnreadMarks(textCells, { rows, columns }, photo) {
+    const findMarks = createSlotMarkFinder(photo);
+    const { rowAxis, columnAxis } = findGridSlots(rows, columns, photo.page);
     const rowSlots = rowAxis.slots;
+    const { horizontalRulings } = photo.page;
+    const grid = { rowSlots, columns, textCells, horizontalRulings };
     const columnSlots = columnAxis.isRuled
         ? columnAxis.slots
-        : addUnreadColumnSlots(columnAxis.slots, { rowSlots, columns, textCells }, findMarks);
+        : addUnreadColumnSlots(columnAxis.slots, grid, findMarks);
     const cells = rowSlots.map((rowSlot) =>
         columnSlots.map((columnSlot) => {
             const cell = textCells[rowSlot.index]?.[columnSlot.index];

@@ -12,7 +12,7 @@ import { splitPhrase } from './splitPhrase.js';
  */
 
 /** Gives each group of words columns of its own, or else appends it to the previous group. */
-function placeWordGroups(wordGroups, columns, separators) {
+function assignColumnSpans(wordGroups, columns, separators) {
     const spans = [];
     for (const words of wordGroups) {
         const { col, lastCol } = findColumnSpan(getExtent(words), columns, separators);
@@ -45,7 +45,7 @@ export function assignColumns(phraseRows, columns) {
         const wordGroups = phrases.flatMap((phrase) =>
             splitPhrase(phrase, columns, separators, phrases.length === 1),
         );
-        const spans = placeWordGroups(wordGroups, columns, separators);
+        const spans = assignColumnSpans(wordGroups, columns, separators);
         return { y, fragments: spans.map((span) => createFragment(span, textRowIndex)) };
     });
 }

@@ -8,7 +8,7 @@ const MIN_INK_WIDTH = 0.25;
 const SPACE_COST = 0.1;
 const MAX_PROSE_WEIGHT = 0.25;
 const RULING_WEIGHT = 0.5;
-/** In a row with enough vertical ruling lines, a gap without one is seldom between cells. */
+/** In a row with enough vertical ruling lines, a gap counts for less than a ruling line. */
 const RULED_ROW_GAP_WEIGHT = 0.3;
 const MIN_RULING_COUNT = 3;
 /** In text heights. */

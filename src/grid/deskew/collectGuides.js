@@ -2,7 +2,7 @@ import { sampleEvenly } from '../../sheet/statistics.js';
 import { getLineAxis } from './estimateTextAngle.js';
 
 /**
- * Two points that are level, or plumb, on the page to within `deviation` text heights.
+ * Two points that are level, or vertical, on the page to within `deviation` text heights.
  * @typedef {{from: Point, to: Point, deviation: number}} Guide
  */
 

@@ -37,7 +37,7 @@ function measureLine(words, frame, textHeight) {
 
 /**
  * Returns the mapping between image pixels and page coordinates, in which rows are level, columns
- * are plumb and the unit is one text height.
+ * are vertical and the unit is one text height.
  * @returns {{toPage: (point) => Point, toImage: (point) => Point}}
  */
 export function createPageTransform(evidence, { textAngle, textHeight }) {

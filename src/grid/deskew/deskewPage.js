@@ -7,7 +7,7 @@ import { createPageTransform } from './createPageTransform.js';
 import { estimateTextAngle } from './estimateTextAngle.js';
 
 /**
- * A Word with its position in page coordinates: rows are level, columns are plumb and the unit is
+ * A Word with its position in page coordinates: rows are level, columns are vertical and the unit is
  * one text height. `isRotated` means that it runs across the other text, as narrow headings do.
  * @typedef {Word & {left: number, right: number, y: number, isRotated: boolean}} PageWord
  */
@@ -38,7 +38,7 @@ function analyseImage(greyImage, wordsByLine, { textAngle, textHeight, imageSize
 }
 
 /** Returns the PageWords of one line, from left to right. */
-function placeWords(words, { toPage }, { textAngle, textHeight }) {
+function mapWordsToPage(words, { toPage }, { textAngle, textHeight }) {
     const isRotated = Math.abs(Math.sin(words[0].box.angle - textAngle)) > Math.SQRT1_2;
     // Rotated headings differ in length but end at the same height, where a level one would be.
     const getBottom = ({ box }) => toPage(box).y + box.width / textHeight / 2;
@@ -52,14 +52,14 @@ function placeWords(words, { toPage }, { textAngle, textHeight }) {
 }
 
 /** Returns the ruling lines as straight segments in page coordinates, sorted by position. */
-function placeRulings({ horizontal, vertical }, { toPage }) {
-    const placePolyline = (polyline) => polyline.map(toPage);
-    const horizontalRulings = horizontal.map(placePolyline).map((points) => ({
+function mapRulingsToPage({ horizontal, vertical }, { toPage }) {
+    const mapPolyline = (polyline) => polyline.map(toPage);
+    const horizontalRulings = horizontal.map(mapPolyline).map((points) => ({
         y: getMean(points, getY),
         left: getMin(points, getX),
         right: getMax(points, getX),
     }));
-    const verticalRulings = vertical.map(placePolyline).map((points) => ({
+    const verticalRulings = vertical.map(mapPolyline).map((points) => ({
         x: getMean(points, getX),
         top: getMin(points, getY),
         bottom: getMax(points, getY),
@@ -93,8 +93,8 @@ export function deskewPage({ lines: recognisedLines, imageSize, cropCorners, gre
     };
     const transform = createPageTransform({ lines, wordsByLine, rulings, cropOutline }, metrics);
     return {
-        wordsByLine: wordsByLine.map((words) => placeWords(words, transform, metrics)),
-        ...placeRulings(rulings, transform),
+        wordsByLine: wordsByLine.map((words) => mapWordsToPage(words, transform, metrics)),
+        ...mapRulingsToPage(rulings, transform),
         transform,
         textAngle,
         imageAnalysis,

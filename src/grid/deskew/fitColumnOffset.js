@@ -40,7 +40,7 @@ function selectEquation(candidates, coefficients, tolerance) {
 /**
  * Fits the horizontal displacement that shear and keystone give to each point.
  * @param {{x, y, left, right}[]} boxes - The recognised lines, in text heights, with level rows.
- * @param {Guide[]} guides - Pairs of points known to be plumb on the page.
+ * @param {Guide[]} guides - Pairs of points known to be vertical on the page.
  * @param {number} radius - The distance from the origin to the farthest box.
  * @returns {(x: number, y: number) => number}
  */

@@ -15,14 +15,14 @@ const MAX_LINK_COUNT = 300;
 
 /** Pairs each box with the nearest box on its left at about the same corrected height. */
 function linkRowNeighbours(boxes, coefficients, maxLength) {
-    const reach = Math.ceil(MAX_LINK_OFFSET * BUCKETS_PER_TEXT_HEIGHT);
+    const bucketRadius = Math.ceil(MAX_LINK_OFFSET * BUCKETS_PER_TEXT_HEIGHT);
     const lastEntryByBucket = new Map();
     const links = [];
     for (const box of boxes) {
         const y = box.y - getDotProduct(box.terms, coefficients);
         const bucket = Math.round(y * BUCKETS_PER_TEXT_HEIGHT);
         let nearest = null;
-        for (let index = bucket - reach; index <= bucket + reach; index++) {
+        for (let index = bucket - bucketRadius; index <= bucket + bucketRadius; index++) {
             const entry = lastEntryByBucket.get(index);
             if (!entry || Math.abs(entry.y - y) > MAX_LINK_OFFSET) continue;
             if (entry.box.x > box.left) continue;

@@ -44,16 +44,18 @@ function decideByStructure(pair) {
  */
 function selectContinuations(pairs) {
     const decisions = pairs.map(decideByStructure);
-    const settled = pairs.filter((_, index) => decisions[index] === true);
+    const joined = pairs.filter((_, index) => decisions[index] === true);
     // Where one cell of a row ends, all do. A ruling line proves nothing about the cells that it
     // does not cross: they may span rows.
     const ended = pairs.filter((pair, index) => decisions[index] === false && !pair.isRuled);
     const lowestEndY = getMax(ended, ({ upper }) => upper.y);
     const isInEndedRow = ({ block }) => lowestEndY >= block.top - LEVEL_TOLERANCE;
-    const open = pairs.filter((pair, index) => decisions[index] === null && !isInEndedRow(pair));
+    const undecided = pairs.filter(
+        (pair, index) => decisions[index] === null && !isInEndedRow(pair),
+    );
     const isContinued =
-        open.length > 0 && getMean(open, scoreContinuation) >= MIN_CONTINUATION_SCORE;
-    return isContinued ? [...settled, ...open] : settled;
+        undecided.length > 0 && getMean(undecided, scoreContinuation) >= MIN_CONTINUATION_SCORE;
+    return isContinued ? [...joined, ...undecided] : joined;
 }
 
 function createBlock({ col, lastCol, y }, textRow) {
