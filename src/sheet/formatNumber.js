@@ -1,3 +1,6 @@
+/** A double holds no more digits than this exactly. */
+export const MAX_DIGIT_COUNT = 15;
+
 function groupDigits(digits, groupSeparator) {
     return digits.replace(/\B(?=(?:\d{3})+$)/g, groupSeparator);
 }

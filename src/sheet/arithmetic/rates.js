@@ -21,8 +21,8 @@ const MIN_MATCH_COUNT = 5;
 const MIN_DIGIT_COUNT = 3;
 /** Columns whose values barely vary, as in a timetable, are always nearly in proportion. */
 const MIN_BASE_RANGE_RATIO = 2;
-/** Two columns that are nearly equal, such as a budget and its spending, differ on purpose. */
-const MIN_RATE_DEVIATION = 0.02;
+/** Smaller differences are usually real: spending against a budget, or a moving exchange rate. */
+const MIN_RATE_DEVIATION = 0.03;
 /** Most pairs of columns are rejected from this many rows, without reading the rest. */
 const SAMPLE_PAIR_COUNT = 7;
 /** The rate is the median of this many largest pairs, so that one misread pair cannot set it. */
@@ -68,15 +68,20 @@ function isPrecise({ base, result }) {
 
 /** A whole percentage, as from another tax rate or another quantity, is no misreading. */
 function hasWholePercentRate(pair) {
-    const percent = getRate(pair) * 100;
-    return Math.abs(percent - Math.round(percent)) < EPSILON;
+    const rate = Math.round(getRate(pair) * 100) / 100;
+    const error = Math.abs(pair.base.value * rate - pair.result.value);
+    return error < getUnit(pair.result.decimalCount) / 2 + EPSILON;
+}
+
+function differsClearly(rate, otherRate) {
+    return Math.abs(rate / otherRate - 1) >= MIN_RATE_DEVIATION;
 }
 
 function hasEnoughEvidence(pairs, reference) {
     const matches = selectMatches(pairs, reference);
     const evidence = matches.filter(isPrecise);
     return (
-        Math.abs(getRate(reference) - 1) >= MIN_RATE_DEVIATION &&
+        differsClearly(getRate(reference), 1) &&
         matches.length >= pairs.length * MIN_MATCH_SHARE &&
         new Set(evidence.map(getBaseMagnitude)).size >= MIN_MATCH_COUNT &&
         getMax(evidence, getBaseMagnitude) >=
@@ -122,8 +127,11 @@ function listDigitRepairs(pair, field, column, reference) {
         }));
 }
 
-/** Returns null if no wrong digit explains `pair`: its row may have another rate. */
+/** Returns the mismatch of `pair`, or null if no wrong digit clearly explains it. */
 function explainFailure(pair, reference, baseColumn, resultColumn) {
+    if (!isPrecise(pair) || !differsClearly(getRate(pair), getRate(reference))) {
+        return null;
+    }
     const repairs = [
         ...listDigitRepairs(pair, 'result', resultColumn, reference),
         ...listDigitRepairs(pair, 'base', baseColumn, reference),
@@ -139,10 +147,10 @@ function explainFailure(pair, reference, baseColumn, resultColumn) {
 export function findRateMismatches(resultColumn, precedingColumns) {
     return precedingColumns.slice(-MAX_BASE_DISTANCE).flatMap((baseColumn) => {
         const { pairs = [], reference } = findRelation(baseColumn, resultColumn) ?? {};
-        return pairs
-            .filter((pair) => !hasRate(pair, reference))
-            .filter((pair) => isPrecise(pair) && !hasWholePercentRate(pair))
-            .map((pair) => explainFailure(pair, reference, baseColumn, resultColumn))
-            .filter(Boolean);
+        const mismatches = pairs
+            .filter((pair) => !hasRate(pair, reference) && !hasWholePercentRate(pair))
+            .map((pair) => explainFailure(pair, reference, baseColumn, resultColumn));
+        // An unexplained row shows that the rate has exceptions, so the other rows may be some too.
+        return mismatches.includes(null) ? [] : mismatches;
     });
 }

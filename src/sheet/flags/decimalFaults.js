@@ -1,6 +1,6 @@
 /** Faults in numbers whose count of decimals differs from the rest of their column. */
 
-import { formatNumber } from '../formatNumber.js';
+import { formatNumber, MAX_DIGIT_COUNT } from '../formatNumber.js';
 import { OTHER_SEPARATOR, selectNumber } from '../numbers.js';
 import { getMedian } from '../statistics.js';
 
@@ -56,7 +56,8 @@ function findLostSeparator(number, format, { median, upperBound, isOnlyException
     if (isRound || number.isGrouped || !(isOutOfRange || isOnlyException)) {
         return null;
     }
-    const suggestion = rewriteNumber(number.value / scale, number, format);
+    const isExact = magnitude < 10 ** MAX_DIGIT_COUNT;
+    const suggestion = isExact ? rewriteNumber(number.value / scale, number, format) : null;
     return {
         fault: createLostSeparatorFault(format, suggestion),
         // Amounts of money always show their cents.
@@ -78,6 +79,13 @@ export function findLostSeparatorsAfterZero({ tokens, numbers, format }) {
     });
 }
 
+/** Measurements often have two significant digits: a food label prints "20 g" beside "4.2 g". */
+function hasTwoSignificantDigits(tokens, numbers) {
+    return tokens
+        .filter((_, row) => numbers[row])
+        .every(({ text, unitText }) => unitText !== '' && /^(?:0[.,]\d|\d[.,]?)\d$/.test(text));
+}
+
 /** Returns { row, fault } for each number of a numeric `column` with a misread separator. */
 export function findDecimalFaults({ tokens, numbers, format }) {
     const irregularRows = [];
@@ -91,7 +99,7 @@ export function findDecimalFaults({ tokens, numbers, format }) {
     });
     const regularShare = magnitudes.length / (magnitudes.length + irregularRows.length);
     const hasPattern = magnitudes.length >= MIN_REGULAR_COUNT && regularShare >= MIN_REGULAR_SHARE;
-    if (!hasPattern || irregularRows.length === 0) {
+    if (!hasPattern || irregularRows.length === 0 || hasTwoSignificantDigits(tokens, numbers)) {
         return [];
     }
     const regularValues = {

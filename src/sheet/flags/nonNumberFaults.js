@@ -1,6 +1,6 @@
 /** Faults in the cells of a numeric column that do not hold one well-formed number. */
 
-import { formatNumber } from '../formatNumber.js';
+import { formatNumber, MAX_DIGIT_COUNT } from '../formatNumber.js';
 import { MAX_NUMBER_LENGTH, OTHER_SEPARATOR, parseNumber } from '../numbers.js';
 import { countOccurrences } from '../statistics.js';
 import { createWrongSeparatorFault } from './decimalFaults.js';
@@ -25,8 +25,6 @@ const DIGITS_AND_SEPARATORS = /^(\D*?)(\d[\d.,:;'’\s]*)(\D*)$/;
 /** Values that can stand among plain numbers on purpose: "A12", "12A" and the outline "1.2.1". */
 const NOTATIONS = [/^[A-Za-z]+-?\d+$/, /^[\d.,]+\s?[A-Za-z]+$/, /^\d\d?(?:\.\d\d?){2,}$/];
 const ONLY_MISREAD_LETTERS = /^[^A-Za-z]*(?:[OoIil][^A-Za-z]*)+$/;
-/** A double holds no more digits than this exactly. */
-const MAX_DIGIT_COUNT = 15;
 /** A notation that occurs this often in a column, and in this share of it, is intended. */
 const MIN_CONVENTION_COUNT = 2;
 const MIN_CONVENTION_SHARE = 0.1;

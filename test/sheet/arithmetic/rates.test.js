@@ -22,9 +22,16 @@ test.each([
 test.each([
     ['the same rate', 'Drill | 142,72 | 169,84'],
     ['a lower tax rate', 'Manual | 23,95 | 25,63'],
+    ['a slightly different rate', 'Drill | 142,72 | 169,94'],
     ['a round rate that one digit would turn into the usual one', 'Manual | 100,00 | 110,00'],
 ])('a row with %s is not flagged', (_, line) => {
     expect(findPriceFlags(line)).toEqual([]);
+});
+
+test('a rate that has a real exception is not checked', () => {
+    const matchingLines = ['Saw | 20,10 | 23,92', 'File | 30,10 | 35,82'];
+    const failingLines = ['Offer | 14,27 | 15,49', 'Drill | 142,72 | 109,84'];
+    expect(findFlags(buildTable([...PRICE_LINES, ...matchingLines, ...failingLines]))).toEqual([]);
 });
 
 test('the times of two buses are not taken to be in proportion', () => {
