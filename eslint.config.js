@@ -10,7 +10,7 @@ const ALLOWED_IMPORTS = {
     storage: ['sheet'],
     grid: ['sheet'],
     export: ['sheet'],
-    api: ['sheet'],
+    api: ['sheet', 'utilities'],
     utilities: ['sheet'],
     sheet: [],
     styles: [],

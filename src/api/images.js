@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { MAX_IMAGE_EDGE } from '../sheet/limits.js';
+import { rotateSize } from '../utilities/cropGeometry.js';
 
 const PHOTO_SAVE_OPTIONS = { format: SaveFormat.JPEG, compress: 0.92 };
 const ANALYSIS_SAVE_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8, base64: true };
@@ -32,10 +33,6 @@ function getCropRectangle(cropBox, { width, height }) {
     const xSpan = getPixelSpan(cropBox.x, cropBox.w, width);
     const ySpan = getPixelSpan(cropBox.y, cropBox.h, height);
     return { originX: xSpan.origin, originY: ySpan.origin, width: xSpan.size, height: ySpan.size };
-}
-
-function getRotatedSize({ width, height }, quarterTurnCount) {
-    return quarterTurnCount % 2 === 0 ? { width, height } : { width: height, height: width };
 }
 
 /**
@@ -81,7 +78,7 @@ export function createImages({ normaliseImage, verifyJpeg, deleteCachedImage }) 
                     context.rotate(quarterTurnCount * QUARTER_TURN_DEGREES);
                 }
                 if (cropBox) {
-                    const rotatedSize = getRotatedSize(image, quarterTurnCount);
+                    const rotatedSize = rotateSize(image, quarterTurnCount);
                     context.crop(getCropRectangle(cropBox, rotatedSize));
                 }
             };
