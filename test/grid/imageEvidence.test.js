@@ -71,6 +71,18 @@ describe('ruling lines', () => {
         expect(readPhoto(page)).toEqual(['Soup of the day,|4.50', 'bread roll|', 'Cheese|12.00']);
     });
 
+    test('do not end a label that they stop beside, however its lines are spaced', () => {
+        const page = `
+                           Training        230.4
+            Rural          ---------------------
+
+            development    Investment      356.7
+            grants
+            ------------------------------------
+            Fisheries      Fleet           677.4`;
+        expect(readPhoto(page)[0]).toBe('Rural development grants|Training|230.4');
+    });
+
     test('do not join the body when only the header is ruled', () => {
         const page = `
             Staff list

@@ -47,6 +47,15 @@ describe('row detection', () => {
         expect(readPage(page)).toEqual(['Carbohydrate|7.3 g', 'of which sugars|6.8 g']);
     });
 
+    test('keeps a heading above several lower-case labels as a row', () => {
+        const page = `
+            Grants          626
+            Staff costs
+              salaries      340
+              pensions      125`;
+        expect(readPage(page).slice(1, 3)).toEqual(['Staff costs|', 'salaries|340']);
+    });
+
     test('keeps the section headings of a price list as rows', () => {
         const page = `
             Starters

@@ -148,6 +148,19 @@ describe('wrapped lines', () => {
         );
     });
 
+    test('does not join a full row that is slightly nearer than the others', () => {
+        const input = recognisePage(`
+            Name     Team
+            Amal     Sales
+            Chen     Stores
+            Dora     Office
+            Emil     Garage`);
+        const lines = input.lines.map((line) =>
+            ['Emil', 'Garage'].includes(line.text) ? shiftLine(line, -0.2) : line,
+        );
+        expect(formatRows(buildGrid({ ...input, lines })).at(-1)).toBe('Emil|Garage');
+    });
+
     test('joins a capitalised label that wraps above its amounts as an earlier one does', () => {
         const page = `
             Forest Service              2,157

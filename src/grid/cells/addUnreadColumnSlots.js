@@ -13,7 +13,7 @@ const MIN_COLUMN_DISTANCE = 0.8;
 const MIN_MARK_COUNT = 2;
 const MIN_MARKED_ROW_SHARE = 0.5;
 
-/** Returns the ranges between the text of the columns, and beside it as far as the table reaches. */
+/** Returns the ranges between the text of the columns, and beside it to the table's sides. */
 function findGaps(columns, horizontalRulings) {
     const { left, right } = getExtent(columns);
     const margins = { left: left - MARGIN_WIDTH, right: right + MARGIN_WIDTH };

@@ -83,6 +83,7 @@ export function joinWrappedLines(textRows, columns) {
             colCount: columns.length,
             upperRow: textRows[pair.upper.textRowIndex],
             lowerRow: textRow,
+            nextRow: textRows[pair.lower.textRowIndex + 1],
             hasAmountsOnLaterLines,
         }));
         // A single column is a list or a paragraph, which keeps one line per row.

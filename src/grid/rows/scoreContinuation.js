@@ -20,12 +20,15 @@ export function isTight({ pitch, lowerRow }) {
     return pitch < TIGHT_PITCH * lowerRow.rowPitch;
 }
 
-function isPitchReduced({ pitch, lowerRow }) {
-    return pitch < REDUCED_PITCH * lowerRow.rowPitch;
+/** Handwritten rows are unevenly spaced, so a text row that fills every column must be tight. */
+function isPitchReduced({ pitch, lowerRow, colCount }) {
+    const maxShare = lowerRow.fragments.length === colCount ? TIGHT_PITCH : REDUCED_PITCH;
+    return pitch < maxShare * lowerRow.rowPitch;
 }
 
-function startsParagraph({ pitch, adjacentPitch }) {
-    return pitch > PARAGRAPH_PITCH * adjacentPitch;
+/** A cell that spans ruled rows is exempt: a ruling line would have ended it. */
+function startsParagraph({ pitch, adjacentPitch, upperRow, lowerRow }) {
+    return pitch > PARAGRAPH_PITCH * adjacentPitch && upperRow.band === lowerRow.band;
 }
 
 /** Tests whether the first word of `lower` would have fitted at the end of `upper`. */
@@ -57,6 +60,13 @@ function wrapsLikeEarlierLabel(pair) {
     return isFlushLeft && (isPitchReduced(pair) || !hasRoomForNextWord(pair));
 }
 
+/** Tests whether `lower` is the first of several lower-case labels that each have amounts. */
+function startsLowerCaseList(pair) {
+    const { lower, nextRow } = pair;
+    if (lower.col > 0 || !addsAmount(pair) || !nextRow?.hasKey || !nextRow.hasAmount) return false;
+    return startsInLowerCase(lower.text) && startsInLowerCase(nextRow.fragments[0].text);
+}
+
 function lacksKey({ lowerRow, block }) {
     return block.hasKey && !lowerRow.hasKey;
 }
@@ -76,6 +86,7 @@ const EVIDENCE = [
     { weight: -1.5, test: isOutdented },
     // Wording.
     { weight: 2, test: ({ lower }) => startsInLowerCase(lower.text) },
+    { weight: -2, test: startsLowerCaseList },
     { weight: 2.5, test: ({ lower }) => PARENTHETICAL.test(lower.text) },
     { weight: 1.5, test: ({ upper }) => !upper.isValue && OPEN_ENDING.test(upper.text) },
     { weight: -2, test: ({ upper }) => upper.text.endsWith(':') },
