@@ -1,10 +1,19 @@
 import { isBlankCell } from './table.js';
 
-export function joinTexts(firstText, secondText) {
-    return firstText && secondText ? `${firstText} ${secondText}` : firstText + secondText;
+/** Scripts written without spaces: CJK ideographs and punctuation, kana, full-width forms. */
+const UNSPACED_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uffef]/;
+
+/** Joins two texts with a space, unless one is empty or they meet in a script without spaces. */
+export function joinTexts(first, second) {
+    if (first === '' || second === '') {
+        return first + second;
+    }
+    const isUnspaced =
+        UNSPACED_CHARACTER.test(first[first.length - 1]) && UNSPACED_CHARACTER.test(second[0]);
+    return isUnspaced ? first + second : `${first} ${second}`;
 }
 
-function getUnionBox(first, second) {
+export function getUnionBox(first, second) {
     const x = Math.min(first.x, second.x);
     const y = Math.min(first.y, second.y);
     return {
@@ -32,7 +41,7 @@ function mergeConfidences(first, second) {
     return confidences.length > 0 ? Math.min(...confidences) : null;
 }
 
-/** Joins two cells with a space. The result is reviewed only if both parts are. */
+/** Joins two cells as joinTexts does. The result is reviewed only if both parts are. */
 export function mergeCells(first, second) {
     if (isBlankCell(second)) {
         return first;

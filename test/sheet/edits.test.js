@@ -68,6 +68,10 @@ describe('merged cells', () => {
         expect(mergeFirstCells(buildTable([' | b'])).text).toBe('b');
     });
 
+    test('have no space within a script that is written without spaces', () => {
+        expect(mergeFirstCells(buildTable(['東京 | 本社'])).text).toBe('東京本社');
+    });
+
     test('take the lower confidence', () => {
         expect(mergeFirstCells(patchCell(table, 0, 1, { confidence: 0.2 })).confidence).toBe(0.2);
     });
