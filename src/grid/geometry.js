@@ -57,15 +57,6 @@ export function getBoundingBox(boxes, imageSize) {
     return { x: left, y: top, w: right - left, h: bottom - top };
 }
 
-/** Returns the smallest axis-aligned box around the axis-aligned `boxes`. */
-export function getUnionBox(boxes) {
-    const x = getMin(boxes, (box) => box.x);
-    const y = getMin(boxes, (box) => box.y);
-    const right = getMax(boxes, (box) => box.x + box.w);
-    const bottom = getMax(boxes, (box) => box.y + box.h);
-    return { x, y, w: right - x, h: bottom - y };
-}
-
 /** Tests by ray casting whether `point` lies inside `polygon`. */
 export function isInsidePolygon(point, polygon) {
     const crossedEdges = polygon.filter((from, index) => {

@@ -1,5 +1,6 @@
-import { getUnionBox, isInsidePolygon, toNormalised, toPixels } from '../geometry.js';
+import { isInsidePolygon, toNormalised, toPixels } from '../geometry.js';
 import { createMarkFinder } from '../image/createMarkFinder.js';
+import { getUnionBox } from '../../sheet/mergeCells.js';
 import { addUnreadColumnSlots } from './addUnreadColumnSlots.js';
 import { EMPTY_GRID_CELL } from './createCells.js';
 import { findGridSlots } from './findGridSlots.js';
@@ -42,7 +43,7 @@ function createSlotMarkFinder({ page, greyImage, imageSize, cropCorners }) {
 
 function createUnreadCell(marks) {
     if (marks.length === 0) return EMPTY_GRID_CELL;
-    return { text: '', confidence: 0, bbox: getUnionBox(marks.map((mark) => mark.bbox)) };
+    return { text: '', confidence: 0, bbox: marks.map((mark) => mark.bbox).reduce(getUnionBox) };
 }
 
 /** Removes the rows and columns that were added for a blank Slot and turned out to hold no ink. */

@@ -1,6 +1,6 @@
 import { getBoundingBox } from '../geometry.js';
+import { joinTexts } from '../../sheet/mergeCells.js';
 import { getMin } from '../../sheet/statistics.js';
-import { joinTexts } from '../text/textPatterns.js';
 
 export const EMPTY_GRID_CELL = Object.freeze({ text: '', confidence: null, bbox: null });
 

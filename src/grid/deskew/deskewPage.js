@@ -7,8 +7,8 @@ import { createPageTransform } from './createPageTransform.js';
 import { estimateTextAngle } from './estimateTextAngle.js';
 
 /**
- * A Word with its position in page coordinates: rows are level, columns are vertical and the unit is
- * one text height. `isRotated` means that it runs across the other text, as narrow headings do.
+ * A Word with its position in page coordinates: rows are level, columns are vertical and the unit
+ * is one text height. `isRotated` means that it runs across the other text, as narrow headings do.
  * @typedef {Word & {left: number, right: number, y: number, isRotated: boolean}} PageWord
  */
 

@@ -90,8 +90,8 @@ function isGradual(gradients, across) {
 
 /**
  * Returns the standard deviation of the contrast along the strip, less the noise, relative to its
- * mean: near 0 on a rule, and high on the top or the baseline of letters. A mild linear trend is left
- * out, because a sharp, tilted rule drifts between the rows of pixels.
+ * mean: near 0 on a rule, and high on the top or the baseline of letters. A mild linear trend is
+ * left out, because a sharp, tilted rule drifts between the rows of pixels.
  */
 function measureRoughness({ pixels, noise, offsets, origin }, across, acrossStride, contrast) {
     const centreIndex = origin + across * acrossStride;

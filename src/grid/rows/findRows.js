@@ -8,7 +8,7 @@ const MIN_ROW_DISTANCE = 0.9;
 /** Text rows nearer than this share of the row pitch are one row with unlevel cells. */
 const MIN_ROW_PITCH_SHARE = 0.75;
 
-function createGapVote(upperY, lowerY) {
+function createRowGapVote(upperY, lowerY) {
     const margin = Math.min(TEXT_MARGIN, (lowerY - upperY) / 3);
     return createVote(upperY + margin, lowerY - margin, VOTE_WEIGHT);
 }
@@ -20,7 +20,7 @@ function collectBlockVotes(blocks) {
     for (const block of blocks) {
         for (let col = block.col; col <= block.lastCol; col++) {
             const above = lastBlockByCol[col];
-            if (above) votes.push(createGapVote(above.bottom, block.top));
+            if (above) votes.push(createRowGapVote(above.bottom, block.top));
             lastBlockByCol[col] = block;
         }
     }
@@ -46,7 +46,7 @@ function collectTextRowVotes(textRows, blocks) {
         const previous = textRows[index - 1];
         const isSeparate =
             previous && !isJoinedToPrevious[index] && areSeparateRows(previous, textRow);
-        return isSeparate ? createGapVote(previous.y, textRow.y) : [];
+        return isSeparate ? createRowGapVote(previous.y, textRow.y) : [];
     });
 }
 

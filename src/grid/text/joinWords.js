@@ -1,4 +1,5 @@
-import { isQuantity, joinTexts } from './textPatterns.js';
+import { joinTexts } from '../../sheet/mergeCells.js';
+import { isQuantity } from './textPatterns.js';
 
 /** Boxes that overlap by this many text heights both hold the character at the seam. */
 const MIN_SHARED_CHARACTER_OVERLAP = 0.15;

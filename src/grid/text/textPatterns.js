@@ -2,8 +2,6 @@ const NARROW_CHARACTERS = " .,:;!|'()[]-/ijlftrI";
 const WIDE_CHARACTERS = 'mwMW%@';
 const FIRST_FULL_WIDTH_CHARACTER = '\u2e80';
 
-/** Scripts written without spaces: CJK ideographs and punctuation, kana, full-width forms. */
-const UNSPACED_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uf900-\ufaff\uff00-\uffef]/;
 /** Letters of the alphabetic and CJK scripts. */
 const LETTER = /[A-Za-z\u00c0-\u1fff\u3040-\ud7ff]/;
 const LETTER_RUNS = new RegExp(`${LETTER.source}+`, 'g');
@@ -55,11 +53,4 @@ export function startsInLowerCase(text) {
 
 export function startsInUpperCase(text) {
     return text[0] !== text[0].toLowerCase();
-}
-
-/** Joins two pieces of text with a space, except within a script that has no spaces. */
-export function joinTexts(first, second) {
-    const isUnspaced =
-        UNSPACED_CHARACTER.test(first[first.length - 1]) && UNSPACED_CHARACTER.test(second[0]);
-    return isUnspaced ? first + second : `${first} ${second}`;
 }
