@@ -34,9 +34,10 @@ function rankDigitMisreading(digits, impliedDigits) {
  * or by one digit of its fraction.
  */
 function mayDifferByOneDigit(difference, decimalCount) {
-    for (let count = 0; count <= decimalCount; count++) {
-        const unitCount = Math.abs(difference) * 10 ** count;
-        if (Math.abs(unitCount - Math.round(unitCount)) < EPSILON * 10 ** count) {
+    const distance = Math.abs(difference);
+    for (let count = 0, scale = 1; count <= decimalCount; count++, scale *= 10) {
+        const unitCount = distance * scale;
+        if (Math.abs(unitCount - Math.round(unitCount)) < EPSILON * scale) {
             return count === 0 || Math.round(unitCount) < 10;
         }
     }
@@ -84,11 +85,15 @@ export function formatCellValue({ column, row }, value, decimalCount = column.fo
 
 /** Returns each of `terms` that one misreading explains, with its rank and decimal count. */
 export function listRepairs(terms) {
-    return terms.flatMap((term) => {
+    const repairs = [];
+    terms.forEach((term) => {
         const { numbers, format } = term.column;
         const misreading = classifyMisreading(numbers[term.row], term.impliedValue, format);
-        return misreading ? [{ ...term, ...misreading, uncertainty: getUncertainty(term) }] : [];
+        if (misreading) {
+            repairs.push({ ...term, ...misreading, uncertainty: getUncertainty(term) });
+        }
     });
+    return repairs;
 }
 
 /** Returns the one term whose misreading, of at most `maxRank`, is likeliest, or null on a tie. */
