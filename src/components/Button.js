@@ -9,6 +9,7 @@ const VARIANTS = {
     secondary: { background: 'primaryTint', content: 'primary' },
     surface: { background: 'surface', content: 'primary' },
     accent: { background: 'accent', content: 'onAccent' },
+    dangerTint: { background: 'dangerTint', content: 'danger' },
     danger: { background: 'danger', content: 'onDanger' },
 };
 

@@ -14,7 +14,7 @@ export default function PhotoTitleBar({ title, hint, closeLabel = 'Close', onClo
                     {title}
                 </AppText>
                 {hint && (
-                    <AppText variant="detail" color="onPhotoMuted" {...textProps}>
+                    <AppText variant="caption" color="onPhotoMuted" {...textProps}>
                         {hint}
                     </AppText>
                 )}

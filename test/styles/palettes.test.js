@@ -14,6 +14,7 @@ const TEXT_PAIRS = [
     ['onDanger', 'danger'],
     ['danger', 'surface'],
     ['text', 'dangerTint'],
+    ['danger', 'dangerTint'],
     ['flagText', 'flagFill'],
     ['flagText', 'surface'],
     ['text', 'flagFill'],

@@ -7,7 +7,7 @@ import ReadingProgress from './ReadingProgress.js';
 
 const RECOGNITION_FAILURE = {
     title: 'Couldn’t read this photo',
-    message: 'Something went wrong while reading it.',
+    message: 'It may work on a second try.',
 };
 
 /** Shows `reading`, the result of `usePageReading`. `onKeep` is optional. */

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, spacing, useThemedStyles } from '../../styles/theme.js';
 import { formatCount } from '../../utilities/formatCount.js';
-import { formatListDate } from '../../utilities/formatDate.js';
+import { formatDay, formatListDate } from '../../utilities/formatDate.js';
 import AppText from '../AppText.js';
 import Button from '../Button.js';
 import Card from '../Card.js';
@@ -36,10 +36,10 @@ export default function SheetCard({
         sheet.title.length <= MAX_INLINE_TITLE_LENGTH;
     const isReady = sheet.status === 'ready';
     const date = formatListDate(sheet.createdAt);
-    // A status is too long to share its line with the date.
+    // A status leaves no room for the time of day.
     const summary = isReady
         ? `${sheet.rowCount} × ${sheet.colCount} · ${date}`
-        : `${STATUS_LABELS[sheet.status]}\n${date}`;
+        : `${STATUS_LABELS[sheet.status]} · ${formatDay(sheet.createdAt)}`;
     const badge = isReady && flaggedCount > 0 && (
         <View style={[styles.badge, !isBadgeInline && styles.stackedBadge]}>
             <AppText variant="caption" font="bold" color="flagText">

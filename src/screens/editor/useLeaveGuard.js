@@ -8,7 +8,7 @@ import { useRouteActions } from '../useRouteActions.js';
 
 const LEAVE_ACTIONS = [
     { id: 'stay', label: 'Keep editing' },
-    { id: 'leave', label: 'Leave without saving', variant: 'danger' },
+    { id: 'leave', label: 'Leave without saving', variant: 'dangerTint' },
 ];
 
 /** Saves when another screen covers the editor, and asks before unsaved edits are left behind. */
