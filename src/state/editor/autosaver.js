@@ -1,3 +1,5 @@
+import { createTaskQueue } from '../../storage/taskQueue.js';
+
 export const AUTOSAVE_DELAY_MS = 500;
 export const AUTOSAVE_RETRY_DELAY_MS = 5000;
 
@@ -10,7 +12,7 @@ export function createAutosaver({ save, onStatusChange }) {
     let savedVersion = 0;
     let error = null;
     let timer = null;
-    let lastFlush = Promise.resolve();
+    const enqueue = createTaskQueue();
 
     function reportStatus() {
         onStatusChange({ isUnsaved: savedVersion < version, error });
@@ -40,8 +42,7 @@ export function createAutosaver({ save, onStatusChange }) {
 
     /** Saves at once. Resolves with the error, or with null when everything is saved. */
     function flush() {
-        lastFlush = lastFlush.then(saveChanges);
-        return lastFlush;
+        return enqueue(saveChanges);
     }
 
     function scheduleSave() {

@@ -1,3 +1,4 @@
+import { createExternalStore } from '../../storage/externalStore.js';
 import { createAutosaver } from './autosaver.js';
 import { createEditorState, getTable } from './editorState.js';
 import { editorTransitions } from './editorTransitions.js';
@@ -8,36 +9,39 @@ import { editorTransitions } from './editorTransitions.js';
  * `actions` has one function per transition in editorTransitions.js.
  */
 export function createEditorStore({ table, threshold, saveTable }) {
-    const listeners = new Set();
-    let state = { ...createEditorState(table, threshold), isUnsaved: false, saveError: null };
-
-    const autosaver = createAutosaver({
-        save: () => saveTable(getTable(state), state.flaggedCounts),
-        onStatusChange: ({ isUnsaved, error }) =>
-            setState({ ...state, isUnsaved, saveError: error }),
+    const {
+        getSnapshot: getState,
+        setSnapshot: setState,
+        subscribe,
+    } = createExternalStore({
+        ...createEditorState(table, threshold),
+        isUnsaved: false,
+        saveError: null,
     });
 
-    function setState(nextState) {
-        const hasTableChanged = getTable(nextState) !== getTable(state);
-        state = nextState;
-        if (hasTableChanged) autosaver.scheduleSave();
-        listeners.forEach((listener) => listener());
+    const autosaver = createAutosaver({
+        save: () => saveTable(getTable(getState()), getState().flaggedCounts),
+        onStatusChange: ({ isUnsaved, error }) =>
+            setState({ ...getState(), isUnsaved, saveError: error }),
+    });
+
+    function applyTransition(transition, parameters) {
+        const previousTable = getTable(getState());
+        setState(transition(getState(), ...parameters));
+        if (getTable(getState()) !== previousTable) autosaver.scheduleSave();
     }
 
     const actions = Object.fromEntries(
         Object.entries(editorTransitions).map(([name, transition]) => [
             name,
-            (...parameters) => setState(transition(state, ...parameters)),
+            (...parameters) => applyTransition(transition, parameters),
         ]),
     );
 
     return {
         actions,
-        getState: () => state,
-        subscribe(listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        getState,
+        subscribe,
         /** Commits typed text and saves at once. Resolves with the error, or with null. */
         saveNow() {
             actions.commitDraft();
