@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { MAX_IMAGE_EDGE } from '../sheet/limits.js';
+import { clamp } from '../sheet/statistics.js';
 import { rotateSize } from '../utilities/cropGeometry.js';
 
 const PHOTO_SAVE_OPTIONS = { format: SaveFormat.JPEG, compress: 0.92 };
@@ -23,7 +24,7 @@ async function renderImage(uri, addTransforms, saveOptions) {
 
 /** Converts a normalised interval to at least one whole pixel inside [0, pixelCount]. */
 function getPixelSpan(start, length, pixelCount) {
-    const first = Math.min(Math.max(Math.round(start * pixelCount), 0), pixelCount - 1);
+    const first = clamp(Math.round(start * pixelCount), 0, pixelCount - 1);
     const end = Math.min(Math.round((start + length) * pixelCount), pixelCount);
     return { origin: first, size: Math.max(end - first, 1) };
 }

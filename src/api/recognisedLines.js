@@ -1,8 +1,6 @@
-const CORNER_COUNT = 4;
+import { getBoundingBox } from '../utilities/cropGeometry.js';
 
-function clampToUnitInterval(value) {
-    return Math.min(Math.max(value, 0), 1);
-}
+const CORNER_COUNT = 4;
 
 /** Points outside the image are not clamped, because that would change the angle of the text. */
 function normaliseCorners(corners, { width, height, isYAxisUp }) {
@@ -13,26 +11,22 @@ function normaliseCorners(corners, { width, height, isYAxisUp }) {
 }
 
 /** Returns the part of the corners' bounding box inside the image, or null if it has no area. */
-function getBoundingBox(corners) {
+function findVisibleBox(corners) {
     if (corners.length !== CORNER_COUNT) {
         return null;
     }
-    const xValues = corners.map(({ x }) => clampToUnitInterval(x));
-    const yValues = corners.map(({ y }) => clampToUnitInterval(y));
-    const x = Math.min(...xValues);
-    const y = Math.min(...yValues);
-    const box = { x, y, w: Math.max(...xValues) - x, h: Math.max(...yValues) - y };
+    const box = getBoundingBox(corners);
     return box.w > 0 && box.h > 0 ? box : null;
 }
 
 function convertWord({ text, confidence, corners }, coordinateSpace) {
-    return { text, confidence, bbox: getBoundingBox(normaliseCorners(corners, coordinateSpace)) };
+    return { text, confidence, bbox: findVisibleBox(normaliseCorners(corners, coordinateSpace)) };
 }
 
 function convertLine(nativeLine, coordinateSpace) {
     const { text, confidence } = nativeLine;
     const corners = normaliseCorners(nativeLine.corners, coordinateSpace);
-    const line = { text, confidence, bbox: getBoundingBox(corners), corners };
+    const line = { text, confidence, bbox: findVisibleBox(corners), corners };
     const words = nativeLine.words.map((word) => convertWord(word, coordinateSpace));
     // An incomplete word list would lose text, so the line is then used as a whole.
     const hasAllWordBoxes = words.length > 0 && words.every((word) => word.bbox !== null);

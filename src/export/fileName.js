@@ -1,4 +1,4 @@
-import { removeNonCharacters, truncateText } from './unicode.js';
+import { removeNonCharacters, truncateToUtf8Bytes } from './unicode.js';
 
 const MAX_BASE_NAME_BYTES = 200;
 const FALLBACK_BASE_NAME = 'Scan';
@@ -9,17 +9,13 @@ const INVALID_EDGE_PATTERN = /^[\s.]+|[\s.]+$/g;
 /** Windows reserves these device names with any extension. */
 const DEVICE_NAME_PATTERN = /^(?:CON|PRN|AUX|NUL|COM[\d¹²³]|LPT[\d¹²³])(?= *(?:\.|$))/i;
 
-function getUtf8Length(character) {
-    return new TextEncoder().encode(character).length;
-}
-
 /** Returns `name` plus `extension` (such as 'csv'), valid on iOS, Android, Windows and macOS. */
 export function buildFileName(name, extension) {
     const cleanName = removeNonCharacters(name)
         .replace(INVALID_EDGE_PATTERN, '')
         .replace(new RegExp(`\\.${extension}$`, 'i'), '')
         .replace(INVALID_CHARACTER_PATTERN, '_');
-    const baseName = truncateText(cleanName, MAX_BASE_NAME_BYTES, getUtf8Length)
+    const baseName = truncateToUtf8Bytes(cleanName, MAX_BASE_NAME_BYTES)
         .replace(INVALID_EDGE_PATTERN, '')
         .replace(DEVICE_NAME_PATTERN, '$&_');
     return `${baseName || FALLBACK_BASE_NAME}.${extension}`;

@@ -6,13 +6,14 @@ export function removeNonCharacters(text) {
     return text.replace(NON_CHARACTER_PATTERN, '$1');
 }
 
-/** Returns the longest prefix of whole code points whose total `getSize` is at most `maxSize`. */
-export function truncateText(text, maxSize, getSize) {
+/** Returns the longest prefix of whole code points that is at most `maxByteCount` in UTF-8. */
+export function truncateToUtf8Bytes(text, maxByteCount) {
+    const encoder = new TextEncoder();
     let prefix = '';
-    let size = 0;
+    let byteCount = 0;
     for (const character of text) {
-        size += getSize(character);
-        if (size > maxSize) {
+        byteCount += encoder.encode(character).length;
+        if (byteCount > maxByteCount) {
             break;
         }
         prefix += character;

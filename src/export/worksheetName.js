@@ -1,4 +1,5 @@
-import { removeNonCharacters, truncateText } from './unicode.js';
+import { truncateToLength } from '../sheet/truncateToLength.js';
+import { removeNonCharacters } from './unicode.js';
 
 const MAX_NAME_LENGTH = 31;
 const FALLBACK_NAME = 'Sheet1';
@@ -14,9 +15,6 @@ export function buildWorksheetName(title) {
         .replace(FORBIDDEN_CHARACTER_PATTERN, '')
         .replace(ESCAPE_PREFIX_PATTERN, '')
         .replace(FORBIDDEN_EDGE_PATTERN, '');
-    const name = truncateText(cleanTitle, MAX_NAME_LENGTH, (character) => character.length).replace(
-        FORBIDDEN_EDGE_PATTERN,
-        '',
-    );
+    const name = truncateToLength(cleanTitle, MAX_NAME_LENGTH).replace(FORBIDDEN_EDGE_PATTERN, '');
     return RESERVED_NAME_PATTERN.test(name) ? `${name}_` : name || FALLBACK_NAME;
 }

@@ -143,3 +143,8 @@ export function selectNumber(candidates, decimalSeparator) {
 export function parseNumber(text, decimalSeparator) {
     return selectNumber(parseNumberCandidates(text), decimalSeparator);
 }
+
+/** Tests whether `text` is a year from 1900 to 2099, which often heads a column. */
+export function isYear(text) {
+    return /^(?:19|20)\d\d$/.test(text);
+}

@@ -44,8 +44,13 @@ export function getColumnCells(table, col) {
     return table.rows.map((cells) => cells[col]);
 }
 
+/** Ignores `reviewed`, so that confirming a cell does not start an arithmetic check. */
+export function isUnread(cell) {
+    return cell.text === '' && cell.confidence === 0;
+}
+
 export function hasUnreadMarks(cell) {
-    return cell.text === '' && cell.confidence === 0 && !cell.reviewed;
+    return isUnread(cell) && !cell.reviewed;
 }
 
 /** Tests whether the cell has neither text nor unread marks, so that dropping it loses nothing. */

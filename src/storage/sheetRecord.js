@@ -1,4 +1,5 @@
 import { CONFIDENCE_THRESHOLDS, MAX_TITLE_LENGTH } from '../sheet/limits.js';
+import { truncateToLength } from '../sheet/truncateToLength.js';
 import { parseRecord } from './format.js';
 
 const STATUSES = ['processing', 'ready', 'failed'];
@@ -9,11 +10,7 @@ const isTimestamp = (value) => isString(value) && !Number.isNaN(Date.parse(value
 
 /** Returns `title` trimmed and cut to MAX_TITLE_LENGTH, without splitting a surrogate pair. */
 export function normaliseTitle(title) {
-    return title
-        .trim()
-        .slice(0, MAX_TITLE_LENGTH)
-        .replace(/[\ud800-\udbff]$/, '')
-        .trim();
+    return truncateToLength(title.trim(), MAX_TITLE_LENGTH).trim();
 }
 
 /** Returns the record { cellsRevision, sheet } of a sheet that has an image and no cells yet. */

@@ -68,6 +68,15 @@ export function fitSize(size, bounds) {
     return { width: size.width * scale, height: size.height * scale };
 }
 
+/** Returns the part of the bounding box of `points` that lies inside the image. */
+export function getBoundingBox(points) {
+    const xValues = points.map((point) => clamp(point.x, 0, 1));
+    const yValues = points.map((point) => clamp(point.y, 0, 1));
+    const x = Math.min(...xValues);
+    const y = Math.min(...yValues);
+    return { x, y, w: Math.max(...xValues) - x, h: Math.max(...yValues) - y };
+}
+
 /**
  * Returns `cropBox`, the bounding rectangle of `corners`, and `cropCorners`, the same corners
  * relative to that rectangle. Both are null when `corners` cover the whole image.
@@ -78,14 +87,10 @@ export function getCrop(corners) {
     );
     if (isFullImage) return { cropBox: null, cropCorners: null };
 
-    const xValues = corners.map((corner) => corner.x);
-    const yValues = corners.map((corner) => corner.y);
-    const x = Math.min(...xValues);
-    const y = Math.min(...yValues);
-    const w = Math.max(...xValues) - x;
-    const h = Math.max(...yValues) - y;
+    const cropBox = getBoundingBox(corners);
+    const { x, y, w, h } = cropBox;
     return {
-        cropBox: { x, y, w, h },
+        cropBox,
         cropCorners: corners.map((corner) => ({ x: (corner.x - x) / w, y: (corner.y - y) / h })),
     };
 }

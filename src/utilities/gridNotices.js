@@ -8,7 +8,7 @@ import { formatCount } from './formatCount.js';
 
 const MAX_DOUBTFUL_SHARE = 0.4;
 
-/** Tests whether so many cells are doubtful or unread that a new photo may beat a review. */
+/** Tests whether more than MAX_DOUBTFUL_SHARE of the filled cells are doubtful or unread. */
 function isMostlyIllegible({ rows }) {
     const filledCells = rows.flat().filter((cell) => cell.confidence !== null);
     const doubtfulCells = filledCells.filter(

@@ -1,7 +1,8 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { fitContainer, useImageResolution } from 'react-native-zoom-toolkit';
+import { useImageResolution } from 'react-native-zoom-toolkit';
 import { lightColors } from '../../styles/palettes.js';
 import { radius, spacing, useThemedStyles } from '../../styles/theme.js';
+import { fitSize } from '../../utilities/cropGeometry.js';
 import { useLayoutSize } from '../useLayoutSize.js';
 import { scaleBox } from './cellRegion.js';
 
@@ -35,7 +36,7 @@ export default function CellCropPreview({ imageUri, box, height, isFlagged }) {
     const { resolution, error } = useImageResolution({ uri: imageUri });
     if (error) return null;
 
-    const imageSize = resolution && fitContainer(resolution.width / resolution.height, IMAGE_FRAME);
+    const imageSize = resolution && fitSize(resolution, IMAGE_FRAME);
     const crop = imageSize && frame && computeCrop(box, imageSize, frame);
     return (
         <View

@@ -1,8 +1,9 @@
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { fitContainer, ResumableZoom, useImageResolution } from 'react-native-zoom-toolkit';
+import { ResumableZoom, useImageResolution } from 'react-native-zoom-toolkit';
 import { lightColors } from '../../styles/palettes.js';
 import { spacing } from '../../styles/theme.js';
+import { fitSize } from '../../utilities/cropGeometry.js';
 import AppText from '../AppText.js';
 import { useLayoutSize } from '../useLayoutSize.js';
 import { scaleBox } from './cellRegion.js';
@@ -34,7 +35,7 @@ function getImageStyle({ width, height }) {
 export default function PhotoPage({ imageUri, label, flaggedBoxes, selectedBox }) {
     const [frame, handleLayout] = useLayoutSize();
     const { resolution, error } = useImageResolution({ uri: imageUri });
-    const size = resolution && frame && fitContainer(resolution.width / resolution.height, frame);
+    const size = resolution && frame && fitSize(resolution, frame);
 
     return (
         <View accessible role="img" aria-label={label} onLayout={handleLayout} style={styles.page}>

@@ -1,13 +1,10 @@
 import { MAX_CELL_LENGTH, MAX_COL_COUNT, MAX_ROW_COUNT } from '../../sheet/limits.js';
-
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+import { truncateToLength } from '../../sheet/truncateToLength.js';
 
 const isTooLong = (cell) => cell.text.length > MAX_CELL_LENGTH;
 
 function truncateCell(cell) {
-    if (!isTooLong(cell)) return cell;
-    const text = cell.text.slice(0, MAX_CELL_LENGTH).replace(TRAILING_HIGH_SURROGATE, '');
-    return { ...cell, text };
+    return isTooLong(cell) ? { ...cell, text: truncateToLength(cell.text, MAX_CELL_LENGTH) } : cell;
 }
 
 /** Cuts the grid to the size limits of a sheet, and counts what was cut. */

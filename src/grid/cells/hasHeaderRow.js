@@ -1,5 +1,6 @@
+import { isYear } from '../../sheet/numbers.js';
 import { getShare } from '../../sheet/statistics.js';
-import { isValue, isYear } from '../text/textPatterns.js';
+import { isValue } from '../text/textPatterns.js';
 
 const MIN_LABEL_SHARE = 0.75;
 const MIN_HEADING_COUNT = 2;

@@ -1,5 +1,6 @@
-import { getCorners, getX, getY, isInsidePolygon, toNormalised, toPixels } from '../geometry.js';
+import { getCorners, getX, getY, isInsidePolygon, toNormalised } from '../geometry.js';
 import { findRulingLines } from '../image/findRulingLines.js';
+import { convertToPixels } from '../image/quads.js';
 import { getMax, getMean, getMedian, getMin } from '../../sheet/statistics.js';
 import { readLines } from '../text/readLines.js';
 import { splitWords } from '../text/splitWords.js';
@@ -76,7 +77,7 @@ function mapRulingsToPage({ horizontal, vertical }, { toPage }) {
  *     transform: object, textAngle: number, imageAnalysis: ?object}} null when there is no text.
  */
 export function deskewPage({ lines: recognisedLines, imageSize, cropCorners, greyImage }) {
-    const scalePoints = (points) => points.map((point) => toPixels(point, imageSize));
+    const scalePoints = (points) => convertToPixels(points, imageSize);
     const lines = readLines(recognisedLines, imageSize);
     const textAngle = estimateTextAngle(lines);
     const allWordsByLine = splitWords(lines, textAngle);

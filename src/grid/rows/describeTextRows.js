@@ -1,5 +1,5 @@
+import { isYear } from '../../sheet/numbers.js';
 import { getMedian, getMin, getQuantile, getShare } from '../../sheet/statistics.js';
-import { isYear } from '../text/textPatterns.js';
 import { findBands } from './findBands.js';
 import { findStackedPairs, isValuePair } from './findStackedPairs.js';
 

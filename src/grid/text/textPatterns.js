@@ -43,10 +43,6 @@ export function isValue(text) {
     return isQuantity(text) || PLACEHOLDER.test(text);
 }
 
-export function isYear(text) {
-    return /^(?:19|20)\d\d$/.test(text);
-}
-
 export function startsInLowerCase(text) {
     return text[0] !== text[0].toUpperCase();
 }

@@ -38,6 +38,7 @@ export function useAddPage(sheet, showNotices) {
 
     async function appendPage(page, removeRepeats) {
         const imagePath = await repository.storePageImage(sheet.id, page.image.uri);
+        // Joined again, because the user can edit the table while the image is copied.
         const join = joinToSheet(page, [imagePath], removeRepeats);
         const selection = { row: join.firstAddedRow, col: null, isScrolledToTop: true };
         actions.applyEdit({ type: 'tableReplace', payload: { table: join.table } }, selection);

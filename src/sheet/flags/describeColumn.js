@@ -1,8 +1,8 @@
-import { chooseDecimalSeparator, selectNumber } from '../numbers.js';
+import { chooseDecimalSeparator, isYear, selectNumber } from '../numbers.js';
 import { findMode } from '../statistics.js';
+import { isUnread } from '../table.js';
 import { isNumberLike, isValueToken, parseCellText } from './parseCellText.js';
 
-const YEAR = /^(?:19|20)\d\d$/;
 /** A heading such as Q1 or S2, whose letter is not one of the commonly misread O and I. */
 const SHORT_LABEL = /^[A-HJ-NP-Z]\d$/;
 const MAX_HEADING_ROW_COUNT = 4;
@@ -39,7 +39,7 @@ function findFirstValueRow(tokens, hasHeader) {
             (token, row) => row >= start && isNumberLike(token) && !SHORT_LABEL.test(token.text),
         );
     const firstRow = findNumberFrom(hasHeader ? 1 : 0);
-    if (firstRow < 0 || firstRow >= MAX_HEADING_ROW_COUNT || !YEAR.test(tokens[firstRow].text)) {
+    if (firstRow < 0 || firstRow >= MAX_HEADING_ROW_COUNT || !isYear(tokens[firstRow].text)) {
         return firstRow;
     }
     const laterTokens = tokens.slice(firstRow + 1).filter(isNumberLike);
@@ -87,11 +87,6 @@ function describeFormat(tokens, numbers, decimalSeparator) {
             ({ value, decimalCount }) => decimalCount === 1 && Number.isInteger(value),
         ),
     };
-}
-
-/** Unlike hasUnreadMarks, ignores `reviewed`: confirming a cell must not start a check. */
-function isUnread(cell) {
-    return cell.text === '' && cell.confidence === 0;
 }
 
 /** Among plain integers, a year that looks like a heading may be the first value instead. */

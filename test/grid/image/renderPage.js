@@ -23,7 +23,7 @@ export function createHorizontalRule(y, { thickness = 1, level, start = 65, end 
     return createRectangle(start, y - thickness / 2, end - start, thickness, level);
 }
 
-export function createVerticalRule(x, { thickness = 1, level } = {}) {
+function createVerticalRule(x, { thickness = 1, level } = {}) {
     return createRectangle(x - thickness / 2, 130, thickness, 140, level);
 }
 
